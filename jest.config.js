@@ -1,0 +1,36 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@sayem314',
+  'immer',
+  'react-redux',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/benchmarks', '<rootDir>/dev'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+/** Returns the project that renders every `.test.tsx` file as `platform`. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
+    testMatch: ['**/*.test.tsx'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedOptions, displayName: 'node', testMatch: ['**/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
