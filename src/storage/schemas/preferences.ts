@@ -1,0 +1,29 @@
+import * as v from 'valibot';
+import { countSchema } from './common';
+
+/** 0 is Sunday, as in `Date.prototype.getDay`. */
+const weekdaySchema = v.picklist([0, 1, 2, 3, 4, 5, 6]);
+
+const remindersSchema = v.object({
+  /** The local hour at which every reminder is delivered. */
+  hour: v.pipe(countSchema, v.maxValue(23)),
+  /** Null disables the weekly reminder. */
+  testWeekday: v.nullable(weekdaySchema),
+  filterWeekday: v.nullable(weekdaySchema),
+  isDrainEnabled: v.boolean(),
+});
+
+/** Choices that affect no calculation, and so stay out of the settings snapshots. */
+export const preferencesSchema = v.object({
+  hasSeenNotificationPrompt: v.boolean(),
+  reminders: remindersSchema,
+});
+
+export type Weekday = v.InferOutput<typeof weekdaySchema>;
+export type ReminderSettings = v.InferOutput<typeof remindersSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  hasSeenNotificationPrompt: false,
+  reminders: { hour: 18, testWeekday: null, filterWeekday: null, isDrainEnabled: false },
+};

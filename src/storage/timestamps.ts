@@ -1,0 +1,9 @@
+/** Returns the stored form of an instant: ISO 8601 in UTC, with milliseconds. */
+export function createTimestamp(timeMs: number): string {
+  return new Date(timeMs).toISOString();
+}
+
+/** Parses the stored form only, which is the one format that every engine must accept. */
+export function parseTimestamp(timestamp: string): number {
+  return Date.parse(timestamp);
+}
