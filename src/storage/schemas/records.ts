@@ -29,6 +29,8 @@ const planEntries = {
   isAerationRequired: v.boolean(),
   aerationStartedAt: v.nullable(timestampSchema),
   advice: v.pipe(v.array(adviceSchema), v.maxLength(MAX_PLAN_ITEM_COUNT)),
+  /** Some stored doses were unreadable, so `doses` may lack one that was applied. */
+  hasMissingDoses: v.optional(v.boolean()),
 };
 
 const measurementEntries = {

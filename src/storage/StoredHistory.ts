@@ -1,0 +1,124 @@
+import type { KeyValueStorage } from '../services/types';
+import { listKeyIndexes } from './keys';
+import { Partition } from './Partition';
+import type { StoredItems } from './readItems';
+import { runAllInOrder } from './runAllInOrder';
+import type { HistoryRecord } from './schemas/records';
+import type { LoadProblem } from './types';
+
+/**
+ * The history, spread over partitions. A record stays in the partition to which it was first
+ * assigned, whatever its date, so a change rewrites only the partitions of the changed records.
+ */
+export class StoredHistory {
+  /** The records last read or passed to `saveRecords`, newest first. */
+  records: HistoryRecord[];
+  readonly problems: (LoadProblem | null)[];
+
+  private readonly partitions: Partition[];
+  private partitionByRecordId = new Map<string, Partition>();
+  /** Storage is known to hold exactly `records`. */
+  private isUpToDate = false;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    items: StoredItems,
+  ) {
+    this.partitions = listKeyIndexes(items.keys(), ['sessions', 'doses']).map(
+      (index) => new Partition(storage, index, items),
+    );
+    this.problems = this.partitions.flatMap(({ problems }) => problems);
+
+    // A record that was saved while its partition was locked has a second copy. The newer one wins.
+    const recordById = new Map<string, HistoryRecord>();
+    for (const partition of this.partitions) {
+      for (const record of partition.records) {
+        const otherCopy = recordById.get(record.id);
+        if (!otherCopy || record.updatedAt >= otherCopy.updatedAt) {
+          recordById.set(record.id, record);
+          this.partitionByRecordId.set(record.id, partition);
+        }
+      }
+    }
+    this.records = Array.from(recordById.values()).reverse().sort(compareNewestFirst);
+  }
+
+  /** Returns whether `records` has a version of record `recordId` that storage lacks. */
+  isRecordUnsaved(recordId: string | null | undefined): boolean {
+    const record = this.isUpToDate ? undefined : this.records.find(({ id }) => id === recordId);
+    return (
+      record !== undefined && !this.partitionByRecordId.get(record.id)?.records.includes(record)
+    );
+  }
+
+  /** Attempts every changed partition, and rejects if any of them failed. */
+  async saveRecords(records: HistoryRecord[]): Promise<void> {
+    if (this.isUpToDate && records === this.records) {
+      return;
+    }
+    this.records = records;
+    this.isUpToDate = false;
+
+    const changes = Array.from(this.assignRecords()).filter(
+      ([partition, partitionRecords]) => !partition.isUpToDate(partitionRecords),
+    );
+    await runAllInOrder(
+      changes.map(([partition, partitionRecords], changeIndex) => async () => {
+        if (changeIndex > 0) {
+          await yieldToEventLoop();
+        }
+        await partition.writeRecords(partitionRecords);
+      }),
+    );
+    this.isUpToDate = true;
+  }
+
+  /** Returns the records that each partition must hold, oldest first. */
+  private assignRecords(): Map<Partition, HistoryRecord[]> {
+    const recordsByPartition = new Map<Partition, HistoryRecord[]>(
+      this.partitions.map((partition) => [partition, []]),
+    );
+    const partitionByRecordId = new Map<string, Partition>();
+    for (const record of this.records.slice().reverse()) {
+      const currentPartition = this.partitionByRecordId.get(record.id);
+      const partition = currentPartition?.canUpdateRecord(record)
+        ? currentPartition
+        : this.reserveSlot();
+      const partitionRecords = recordsByPartition.get(partition) ?? [];
+      partitionRecords.push(record);
+      recordsByPartition.set(partition, partitionRecords);
+      partitionByRecordId.set(record.id, partition);
+    }
+    this.partitionByRecordId = partitionByRecordId;
+
+    // A superseded copy stays until the record is deleted: the write of its replacement may fail.
+    for (const [partition, partitionRecords] of recordsByPartition) {
+      const supersededCopies = partition.records.filter(
+        ({ id }) => (partitionByRecordId.get(id) ?? partition) !== partition,
+      );
+      partitionRecords.push(...supersededCopies);
+    }
+    return recordsByPartition;
+  }
+
+  /** Returns the partition for one more record: the last one, or else a new one. */
+  private reserveSlot(): Partition {
+    let partition = this.partitions[this.partitions.length - 1];
+    while (!partition?.reserveSlot()) {
+      partition = new Partition(this.storage, partition ? partition.index + 1 : 0);
+      this.partitions.push(partition);
+    }
+    return partition;
+  }
+}
+
+function compareNewestFirst(first: HistoryRecord, second: HistoryRecord): number {
+  if (first.createdAt === second.createdAt) {
+    return 0;
+  }
+  return first.createdAt > second.createdAt ? -1 : 1;
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
