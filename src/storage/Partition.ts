@@ -16,6 +16,8 @@ export class Partition {
   /** The records that the `sessions` key holds. */
   records: HistoryRecord[] = [];
   readonly problems: (LoadProblem | null)[];
+  /** The keys hold corrupt text, or the doses of a write that did not complete. */
+  needsRepair: boolean;
 
   /** The doses that the `doses` key holds. */
   private dosesByRecordId: DosesByRecordId;
@@ -44,11 +46,13 @@ export class Partition {
     for (const { record, references } of sessions.entries) {
       this.loadRecord(record, references);
     }
-    // Both keys are copied, since recovering either one needs the other.
-    if (this.problems.includes('corrupt')) {
+    const isCorrupt = this.problems.includes('corrupt');
+    if (isCorrupt) {
+      // Both keys are copied, since recovering either one needs the other.
       this.sessionsWriter.markCorrupt(items);
       this.dosesWriter.markCorrupt(items);
     }
+    this.needsRepair = !this.isLocked && (isCorrupt || this.hasUnlistedDoses());
   }
 
   /** Reserves capacity for one more record. Returns false when there is none. */
@@ -73,19 +77,17 @@ export class Partition {
     );
   }
 
-  /** Returns whether the keys hold `records` and nothing else that can be removed. */
   isUpToDate(records: HistoryRecord[]): boolean {
-    if (!haveSameElements(records, this.records)) {
-      return false;
-    }
-    return this.isLocked || (!this.sessionsWriter.isCorrupt && this.hasDoses(groupDoses(records)));
+    return !this.needsRepair && haveSameElements(records, this.records);
   }
 
   /** After each write, the `doses` key holds every dose that the `sessions` key lists. */
   async writeRecords(records: HistoryRecord[]): Promise<void> {
+    this.needsRepair = true;
     await this.writeDoses(this.addListedDoses(groupDoses(records)));
     await this.writeSessions(records);
     await this.writeDoses(groupDoses(records));
+    this.needsRepair = false;
   }
 
   private loadRecord(record: HistoryRecord, references: DoseReferences): void {
@@ -104,6 +106,11 @@ export class Partition {
     } else if (hasMissingDoses) {
       this.problems.push('corrupt');
     }
+  }
+
+  private hasUnlistedDoses(): boolean {
+    const listedCount = this.records.reduce((count, { doses }) => count + doses.length, 0);
+    return Array.from(this.dosesByRecordId.values()).flat().length > listedCount;
   }
 
   /** Adds the stored doses that the `sessions` key still lists and `dosesByRecordId` lacks. */

@@ -18,7 +18,7 @@ export class StoredHistory {
   private readonly partitions: Partition[];
   private partitionByRecordId = new Map<string, Partition>();
   /** Storage is known to hold exactly `records`. */
-  private isUpToDate = false;
+  private isUpToDate: boolean;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -28,6 +28,7 @@ export class StoredHistory {
       (index) => new Partition(storage, index, items),
     );
     this.problems = this.partitions.flatMap(({ problems }) => problems);
+    this.isUpToDate = !this.partitions.some(({ needsRepair }) => needsRepair);
 
     // A record that was saved while its partition was locked has a second copy. The newer one wins.
     const recordById = new Map<string, HistoryRecord>();

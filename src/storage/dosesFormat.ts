@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createFieldValidator } from './createFieldValidator';
 import { parseItem } from './envelope';
 import { createLenientArraySchema } from './lenientArray';
 import type { StoredItems } from './readItems';
@@ -8,8 +9,10 @@ import type { LoadProblem } from './types';
 /** The content of a `doses` key. A record with no doses has no entry. */
 export type DosesByRecordId = Map<string, Dose[]>;
 
+const storedDoseSchema = v.custom<Dose>(createFieldValidator(doseSchema.entries));
+
 const doseGroupsSchema = createLenientArraySchema(
-  v.object({ recordId: v.string(), doses: createLenientArraySchema(doseSchema) }),
+  v.object({ recordId: v.string(), doses: createLenientArraySchema(storedDoseSchema) }),
 );
 
 export function encodeDoses(dosesByRecordId: DosesByRecordId): unknown {

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { createFieldValidator, isObject } from './createFieldValidator';
 import { parseItem } from './envelope';
 import { createLenientArraySchema } from './lenientArray';
 import type { StoredItems } from './readItems';
+import { countSchema } from './schemas/common';
 import { historyRecordSchema, type HistoryRecord } from './schemas/records';
 import { settingsSchema } from './schemas/settings';
 import type { LoadProblem } from './types';
@@ -20,44 +22,51 @@ export interface SessionEntry {
 
 const [testRecordSchema] = historyRecordSchema.options;
 
-const sessionsSchema = v.object({
-  settingsSnapshots: createLenientArraySchema(settingsSchema),
+const tablesSchema = v.object({
+  settingsSnapshot: createLenientArraySchema(settingsSchema),
   targets: createLenientArraySchema(testRecordSchema.entries.targets),
-  records: v.array(v.unknown()),
 });
+type Tables = v.InferOutput<typeof tablesSchema>;
 
-const doseReferencesSchema = v.object({
-  doseIds: v.array(v.string()),
-  hasMissingDoses: v.optional(v.boolean()),
-});
+const sessionsSchema = v.object({ tables: tablesSchema, records: v.array(v.unknown()) });
 
-const omittedDosesSchema = v.optional(v.strictTuple([]), []);
+/** In a stored record, these fields refer to their values: by dose id, or by table index. */
+const REFERENCE_ENTRIES: v.ObjectEntries = {
+  doses: v.array(v.string()),
+  settingsSnapshot: countSchema,
+  targets: countSchema,
+};
 
-/** Returns a schema that resolves an index to the valid element of `table` at that index. */
-function createLookupSchema(table: unknown[]): v.GenericSchema {
-  return v.pipe(
-    v.number(),
-    v.transform((index) => table[index]),
-    v.check(Boolean),
-  );
-}
+const TABLE_FIELDS = ['settingsSnapshot', 'targets'] as const;
 
-/** Returns `historyRecordSchema` with the same output, but with the stored form as its input. */
-function createStoredRecordSchema(
-  sessions: v.InferOutput<typeof sessionsSchema>,
-): v.GenericSchema<unknown, HistoryRecord> {
-  const settingsSnapshot = createLookupSchema(sessions.settingsSnapshots);
-  const targets = createLookupSchema(sessions.targets);
-  const options = historyRecordSchema.options.map(({ entries }) => {
-    const storedEntries = {
-      ...entries,
-      doses: omittedDosesSchema,
-      ...('settingsSnapshot' in entries && { settingsSnapshot }),
-      ...('targets' in entries && { targets }),
-    };
-    return v.object<{ type: v.GenericSchema }>(storedEntries);
-  });
-  return v.variant('type', options) as v.GenericSchema<unknown, HistoryRecord>;
+const recordFormats = historyRecordSchema.options.map(({ entries }) => ({
+  type: entries.type.literal,
+  tableFields: TABLE_FIELDS.filter((name) => name in entries),
+  validateFields: createFieldValidator(
+    Object.fromEntries(
+      Object.entries(entries).map(([name, schema]) => [name, REFERENCE_ENTRIES[name] ?? schema]),
+    ),
+  ),
+}));
+
+/** Converts `input` to a record in place. Returns null when it is invalid. */
+function decodeEntry(input: unknown, tables: Tables): SessionEntry | null {
+  if (!isObject(input)) {
+    return null;
+  }
+  const format = recordFormats.find(({ type }) => type === input.type);
+  if (!format?.validateFields(input)) {
+    return null;
+  }
+  for (const name of format.tableFields) {
+    input[name] = tables[name][input[name] as number];
+    if (!input[name]) {
+      return null;
+    }
+  }
+  const references = { doseIds: input.doses, hasMissingDoses: input.hasMissingDoses };
+  input.doses = [];
+  return { record: input, references } as SessionEntry;
 }
 
 /** Returns the valid records of `key`. */
@@ -69,15 +78,9 @@ export function decodeSessions(
   if (!sessions) {
     return { entries: [], problem };
   }
-  const recordSchema = createStoredRecordSchema(sessions);
-  const entries: SessionEntry[] = [];
-  for (const storedRecord of sessions.records) {
-    const record = v.safeParse(recordSchema, storedRecord);
-    const references = v.safeParse(doseReferencesSchema, storedRecord);
-    if (record.success && references.success) {
-      entries.push({ record: record.output, references: references.output });
-    }
-  }
+  const entries = sessions.records
+    .map((input) => decodeEntry(input, sessions.tables))
+    .filter((entry) => entry !== null);
   return { entries, problem: entries.length < sessions.records.length ? 'corrupt' : null };
 }
 
@@ -104,9 +107,9 @@ export function encodeSessions(entries: SessionEntry[]): unknown {
     settingsSnapshot:
       'settingsSnapshot' in record ? settingsTable.addValue(record.settingsSnapshot) : undefined,
     targets: 'targets' in record ? targetsTable.addValue(record.targets) : undefined,
-    doses: undefined,
-    doseIds: references.doseIds,
+    doses: references.doseIds,
     hasMissingDoses: references.hasMissingDoses,
   }));
-  return { settingsSnapshots: settingsTable.values, targets: targetsTable.values, records };
+  const tables = { settingsSnapshot: settingsTable.values, targets: targetsTable.values };
+  return { tables, records };
 }

@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+
+const MAX_CACHED_VALUE_COUNT = 256;
+
+export function isObject(input: unknown): input is Record<string, unknown> {
+  return typeof input === 'object' && input !== null;
+}
+
+/**
+ * Returns a function that validates an object against `entries` and writes defaults into it.
+ *
+ * This is `v.object(entries)` for long histories, where that schema dominates the launch time: the
+ * object is not copied, and a primitive value that repeats in a field is validated once.
+ */
+export function createFieldValidator(entries: v.ObjectEntries): (input: unknown) => boolean {
+  const fields = Object.entries(entries).map(([name, schema]) => ({
+    name,
+    schema,
+    validValues: new Set<unknown>(),
+  }));
+
+  return (input) =>
+    isObject(input) &&
+    fields.every(({ name, schema, validValues }) => {
+      const value = input[name];
+      if (validValues.has(value)) {
+        return true;
+      }
+      const { success, output } = v.safeParse(schema, value);
+      if (output !== value) {
+        input[name] = output;
+      } else if (success && validValues.size < MAX_CACHED_VALUE_COUNT) {
+        validValues.add(value);
+      }
+      return success;
+    });
+}

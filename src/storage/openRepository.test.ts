@@ -1,0 +1,219 @@
+import {
+  applyAllDoses,
+  buildBorateAddition,
+  buildDraft,
+  buildImportedRecord,
+  buildPersistedData,
+  buildQuickCheck,
+  buildSettings,
+  buildSoak,
+  buildTest,
+  buildTimestamp,
+  buildWaterChange,
+} from '../../test/builders';
+import {
+  buildDosedTest,
+  buildItems,
+  buildPastRecords,
+  buildTimer,
+  listRecordIds,
+  listWrittenKeys,
+  openItems,
+  openSeeded,
+  reloadData,
+} from '../../test/storageHelpers';
+import { DEFAULT_PREFERENCES } from './schemas/preferences';
+
+describe('loading', () => {
+  it('returns empty data on a fresh install', async () => {
+    const { data, problems } = await openItems({});
+
+    expect(data).toStrictEqual(buildPersistedData({ settings: null }));
+    expect(problems).toEqual([]);
+  });
+
+  it('returns exactly the data that was saved', async () => {
+    const expectedData = buildPersistedData({
+      preferences: { ...DEFAULT_PREFERENCES, hasSeenNotificationPrompt: true },
+      records: [
+        applyAllDoses(buildDosedTest('test', { note: 'Cloudy "again" 🛁' })),
+        buildQuickCheck({ settings: { sanitizer: 'bromine' } }),
+        buildSoak({ settings: { volume: 350 } }),
+        buildBorateAddition(),
+        buildWaterChange(),
+        buildImportedRecord(),
+      ],
+      draft: buildDraft({ parentSessionId: 'test' }),
+      timer: buildTimer('test'),
+    });
+
+    const { data, problems } = await openSeeded(expectedData);
+
+    expect(data).toStrictEqual(expectedData);
+    expect(problems).toEqual([]);
+  });
+
+  it('writes nothing when storage is intact', async () => {
+    const { storage } = await openSeeded({ records: [buildDosedTest('test')] });
+
+    expect(storage.writes).toEqual([]);
+  });
+
+  it('orders a record with an old date by its date', async () => {
+    const { storage, data, saveChanges } = await openSeeded({ records: [buildDosedTest('new')] });
+
+    await saveChanges({ records: [...data.records, ...buildPastRecords(1, 'old-')] });
+
+    expect(listRecordIds(await reloadData(storage))).toEqual(['new', 'old-0']);
+  });
+
+  it('orders equal timestamps by last added first, across partitions', async () => {
+    const { storage, saveChanges } = await openSeeded();
+    const records = Array.from({ length: 52 }, () => buildImportedRecord());
+
+    await saveChanges({ records: records.slice(3) });
+    await saveChanges({ records });
+
+    expect((await reloadData(storage)).records).toEqual(records);
+  });
+});
+
+describe('write volume', () => {
+  it('writes only the draft, in under 2 KB, for a drop tap', async () => {
+    const { storage, saveChanges } = await openSeeded({ records: buildPastRecords(500) });
+
+    await saveChanges({ draft: buildDraft() });
+
+    expect(listWrittenKeys(storage)).toEqual(['draft:0']);
+    expect(Buffer.byteLength(storage.writes[0].value)).toBeLessThan(2000);
+  });
+
+  it('does not read the records for a drop tap', async () => {
+    const { saveChanges } = await openSeeded();
+    const getProperty = jest.fn(Reflect.get);
+    await saveChanges({ records: new Proxy(buildPastRecords(3), { get: getProperty }) });
+    getProperty.mockClear();
+
+    await saveChanges({ draft: buildDraft({ parentSessionId: 'record-0' }) });
+
+    expect(getProperty).not.toHaveBeenCalled();
+  });
+
+  it('writes nothing for a correction draft', async () => {
+    const { storage, saveChanges } = await openSeeded({ records: [buildDosedTest('test')] });
+
+    await saveChanges({ draft: buildDraft({ id: 'test', isCorrection: true }) });
+
+    expect(storage.writes).toEqual([]);
+  });
+
+  it('writes only the last partition for a new test', async () => {
+    const { storage, data, saveChanges } = await openSeeded({ records: buildPastRecords(120) });
+
+    await saveChanges({ records: [buildDosedTest('test'), ...data.records] });
+
+    expect(listWrittenKeys(storage)).toEqual(['doses:2', 'sessions:2']);
+  });
+
+  it('writes only one sessions key for a note', async () => {
+    const records = [buildDosedTest('test'), ...buildPastRecords(60)];
+    const { storage, data, saveChanges } = await openSeeded({ records });
+    const [test, ...olderRecords] = data.records;
+
+    await saveChanges({ records: [{ ...test, note: 'Cloudy' }, ...olderRecords] });
+
+    expect(listWrittenKeys(storage)).toEqual(['sessions:1']);
+  });
+
+  it('leaves later partitions alone when the oldest record is deleted', async () => {
+    const { storage, data, saveChanges } = await openSeeded({ records: buildPastRecords(120) });
+
+    await saveChanges({ records: data.records.slice(0, -1) });
+
+    expect(listWrittenKeys(storage)).toEqual(['sessions:0']);
+  });
+
+  it('stores equal settings snapshots once in a partition', async () => {
+    const records = [400, 350, 400].map((volume) => buildTest({ settings: { volume } }));
+
+    const { tables } = JSON.parse((await buildItems({ records }))['sessions:0']).data;
+
+    expect(tables.settingsSnapshot.map(({ volume }) => volume)).toEqual([400, 350]);
+    expect(tables.targets).toHaveLength(1);
+  });
+
+  it('keeps values under 1.2 MB when every dose of the largest records is replaced', async () => {
+    const padId = (id) => id.padEnd(128, '水');
+    const buildLargestRecords = (revision) =>
+      Array.from({ length: 60 }, (_, index) => {
+        const settings = { updatedAt: buildTimestamp(index) };
+        const test = buildDosedTest(padId(`${index}`), { settings, note: '\0'.repeat(500) });
+        const doses = Array.from({ length: 8 }, (_, order) => ({
+          ...test.doses[0],
+          id: padId(`${revision}-${order}`),
+        }));
+        return { ...test, doses };
+      });
+    const { storage, saveChanges } = await openSeeded({ records: buildLargestRecords(1) });
+
+    await saveChanges({ records: buildLargestRecords(2) });
+
+    const sizesBytes = storage.writes.map(({ value }) => Buffer.byteLength(value));
+    expect(Math.max(...sizesBytes)).toBeLessThan(1_200_000);
+  });
+});
+
+describe('adding 10,000 records with old dates', () => {
+  async function openAndBuildRecords() {
+    const existingRecords = Array.from({ length: 120 }, () => buildImportedRecord());
+    const opened = await openSeeded({ records: existingRecords });
+    return { ...opened, records: [...opened.data.records, ...buildPastRecords(10_000)] };
+  }
+
+  it('writes each partition once and no full partition', async () => {
+    const { storage, records, saveChanges } = await openAndBuildRecords();
+
+    await saveChanges({ records });
+
+    const expectedKeys = Array.from({ length: 201 }, (_, index) => `sessions:${index + 2}`);
+    expect(listWrittenKeys(storage)).toEqual(expectedKeys);
+    expect(listRecordIds(await reloadData(storage))).toEqual(listRecordIds({ records }));
+  });
+
+  it('lets a timeout run after the first partition', async () => {
+    const { storage, records, saveChanges } = await openAndBuildRecords();
+    const writeCount = new Promise((resolve) => setTimeout(() => resolve(storage.writes.length)));
+
+    await saveChanges({ records });
+
+    expect(await writeCount).toBe(1);
+  });
+});
+
+describe('slow writes', () => {
+  it('stores the last value when an earlier write is slower', async () => {
+    const { storage, saveChanges } = await openSeeded();
+    storage.delayWrites(20);
+    const slowSave = saveChanges({ settings: buildSettings({ volume: 300 }) });
+    await new Promise(setImmediate);
+    storage.delayWrites(0);
+
+    await Promise.all([slowSave, saveChanges({ settings: buildSettings({ volume: 500 }) })]);
+
+    expect((await reloadData(storage)).settings.volume).toBe(500);
+  });
+
+  it('merges the taps made during a write into one write', async () => {
+    const { storage, saveChanges } = await openSeeded();
+    const saveDropCount = (sanitizer) =>
+      saveChanges({ draft: buildDraft({ values: { sanitizer } }) });
+    storage.delayWrites(20);
+    const firstSave = saveDropCount(1);
+    await new Promise(setImmediate);
+
+    await Promise.all([firstSave, ...[2, 3, 4].map(saveDropCount)]);
+
+    const dropCounts = storage.writes.map(({ value }) => JSON.parse(value).data.values.sanitizer);
+    expect(dropCounts).toEqual([1, 4]);
+  });
+});
