@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 
 import appJson from '../../app.json';
 import packageJson from '../../package.json';
+import { colors } from '../../src/theme/colors';
 import { fontFamilies } from '../../src/theme/typography';
 import { readText, readXml, resolvePath } from './projectFiles';
 
@@ -66,10 +67,10 @@ it('agrees with app.json and package.json on name, id and version', () => {
   expect(buildScript).toContain('versionName packageJson.version');
 });
 
-it('launches on the dark background color', () => {
+it("launches on the theme's background color", () => {
   const { color } = readXml(`${MAIN_DIRECTORY}/res/values/colors.xml`).resources[0];
 
-  expect(color).toContainEqual({ name: 'app_background', '#text': '#06131A' });
+  expect(color).toContainEqual({ name: 'app_background', '#text': colors.background });
 });
 
 it.each(Object.values(fontFamilies))('packages the font %s', (fontFamily) => {

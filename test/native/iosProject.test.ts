@@ -4,6 +4,7 @@ import xcode from 'xcode';
 
 import appJson from '../../app.json';
 import packageJson from '../../package.json';
+import { colors } from '../../src/theme/colors';
 import { fontFamilies } from '../../src/theme/typography';
 import { readText, resolvePath } from './projectFiles';
 
@@ -29,11 +30,11 @@ it.each(Object.values(fontFamilies))('copies and registers the font %s', (fontFa
   expect(infoPlist.UIAppFonts).toContain(`${fontFamily}.ttf`);
 });
 
-it('launches on the dark background color', () => {
+it("launches on the theme's background color", () => {
   const colorSet = JSON.parse(readText(`${ASSET_DIRECTORY}/AppBackground.colorset/Contents.json`));
   const { red, green, blue } = colorSet.colors[0].color.components;
 
-  expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe('#06131A');
+  expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe(colors.background);
   expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
   expect(resourceNames).toContain(`${infoPlist.UILaunchStoryboardName}.storyboard`);
 });
