@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, type ColorName } from '../theme/colors';
+import { radii, spacing, targetSizes } from '../theme/layout';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { backgroundColor: colors.accent, color: 'textOnAccent' },
+  secondary: { backgroundColor: colors.surfaceRaised, color: 'textPrimary' },
+  inset: { backgroundColor: colors.background, color: 'textPrimary' },
+  danger: { backgroundColor: colors.danger, color: 'textOnAccent' },
+  secondaryDanger: { backgroundColor: colors.surfaceRaised, color: 'danger' },
+  text: { backgroundColor: 'transparent', color: 'accent' },
+} as const satisfies Record<string, { backgroundColor: string; color: ColorName }>;
+
+/** Keeps a row of buttons, and the counter above it, on screen at the largest text size. */
+const MAX_LABEL_SCALE = 1.4;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** The button's share of the width of a `Row`. */
+  flex?: number;
+  accessibilityHint?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  flex,
+  accessibilityHint,
+}: Props): ReactElement {
+  const { backgroundColor } = VARIANTS[variant];
+  const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled}
+      accessibilityHint={accessibilityHint}
+      style={[styles.button, { backgroundColor, flex }, isDisabled && styles.disabled]}
+    >
+      {icon && <Icon name={icon} color={color} size={22} />}
+      <AppText
+        variant={variant === 'text' ? 'bodyStrong' : 'button'}
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: targetSizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.button,
+  },
+  disabled: { backgroundColor: 'transparent', borderWidth: 1, borderColor: colors.border },
+});

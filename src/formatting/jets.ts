@@ -1,0 +1,34 @@
+import { isDosePending } from '../chemistry/dose';
+import type { DosePlan } from '../chemistry/planDoses';
+import type { StallCause } from '../chemistry/stall';
+import type { Message } from './text';
+
+function hasStalled({ advice }: DosePlan, cause: StallCause): boolean {
+  return advice.some((item) => item.kind === 'stalled' && item.cause === cause);
+}
+
+export function formatJetsInstruction(plan: DosePlan): Message {
+  const jets = hasStalled(plan, 'unintended_aeration') ? 'Jets on low' : 'Jets on';
+  return {
+    title: `${jets}, air ${plan.isAerationOn ? 'on' : 'off'}, cover open`,
+    body: 'If the jets stop on their own, restart them.',
+  };
+}
+
+export function formatAerationDuration(plan: DosePlan): string {
+  return hasStalled(plan, 'weak_aeration') ? 'several hours' : '45 minutes';
+}
+
+/** What to do once the timer of `plan` has ended. */
+export function formatNextAction({ doses }: DosePlan): string {
+  const nextDose = doses.find(isDosePending);
+  if (!nextDose) return 'Time to re-test your water';
+  if (!nextDose.isSecondHalf) return 'Add the next dose, or re-test';
+  return nextDose.parameter === 'NaBr'
+    ? 'Add the second half'
+    : 'Add the second half, or do a quick check';
+}
+
+export function formatTimerNotification(plan: DosePlan): Message {
+  return { title: 'Jets timer finished', body: `${formatNextAction(plan)}.` };
+}

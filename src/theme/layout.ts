@@ -1,0 +1,24 @@
+import { useWindowDimensions } from 'react-native';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
+
+export const radii = { small: 12, medium: 16, button: 20, card: 24, pill: 999 } as const;
+
+/** Minimum heights of touch targets. */
+export const targetSizes = { minimum: 56, button: 64, counterKey: 96 } as const;
+
+/** The centered column that holds the content of every screen and sheet. */
+export const contentColumn = {
+  width: '100%',
+  maxWidth: 600,
+  alignSelf: 'center',
+  paddingHorizontal: spacing.xl,
+} as const;
+
+const COMPACT_WINDOW = { width: 360, height: 680 };
+
+/** Returns whether the window is small for its text size, so that decoration should give way. */
+export function useIsCompact(): boolean {
+  const { width, height, fontScale } = useWindowDimensions();
+  return width / fontScale < COMPACT_WINDOW.width || height < COMPACT_WINDOW.height;
+}
