@@ -64,7 +64,7 @@ export function buildTest({
   const createdAt = overrides.createdAt ?? buildTimestamp();
   const draft = buildDraft({ id, type, values, settings });
   return {
-    ...createMeasurementRecord(draft, { createdAt, boratePpm: 0, previousCycles: [] }),
+    ...createMeasurementRecord(draft, { createdAt, boratePpm: 0 }),
     ...overrides,
   };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(128));
+export const idSchema = v.pipe(v.string(), v.regex(/^[\w:.-]{1,128}$/));
 
 /** The exact output of `Date.prototype.toISOString`, so that timestamps sort as strings. */
 export const timestampSchema = v.pipe(

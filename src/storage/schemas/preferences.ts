@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { countSchema } from './common';
 
 /** 0 is Sunday, as in `Date.prototype.getDay`. */
-const weekdaySchema = v.picklist([0, 1, 2, 3, 4, 5, 6]);
+const weekdaySchema = v.pipe(countSchema, v.maxValue(6));
 
 const remindersSchema = v.object({
   /** The local hour at which every reminder is delivered. */
@@ -19,7 +19,6 @@ export const preferencesSchema = v.object({
   reminders: remindersSchema,
 });
 
-export type Weekday = v.InferOutput<typeof weekdaySchema>;
 export type ReminderSettings = v.InferOutput<typeof remindersSchema>;
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 

@@ -2,24 +2,25 @@ import { planQuickCheck } from '../../chemistry/carePlans';
 import { planDoses } from '../../chemistry/planDoses';
 import { calculateCorrectedTa } from '../../chemistry/readings';
 import { calculateLsi, getLsiBand } from '../../chemistry/saturationIndex';
-import type { TreatmentCycle } from '../../chemistry/stall';
 import { TARGETS } from '../../chemistry/targets';
 import { convertStepValue, getTestSteps, type TestStep } from '../../chemistry/testSteps';
 import type { Draft } from '../../storage/schemas/draft';
-import type { MeasurementRecord } from '../../storage/schemas/records';
+import type { MeasurementRecord, TestRecord } from '../../storage/schemas/records';
 import { createPlanFields } from '../history/createRecord';
+import { getTreatmentCycles } from './treatmentCycles';
 
 /** What a plan depends on beyond the entered values. */
 export interface MeasurementContext {
   createdAt: string;
   boratePpm: number;
-  previousCycles: TreatmentCycle[];
+  /** The tests that the draft re-tests, oldest first. */
+  parentChain?: TestRecord[];
 }
 
 /** Converts the values of `draft` into readings, and plans their doses. */
 export function createMeasurementRecord(
   draft: Draft,
-  { createdAt, boratePpm, previousCycles }: MeasurementContext,
+  { createdAt, boratePpm, parentChain = [] }: MeasurementContext,
 ): MeasurementRecord {
   const { id, values, settingsSnapshot: settings } = draft;
   const identity = { id, createdAt, settingsSnapshot: settings };
@@ -50,10 +51,11 @@ export function createMeasurementRecord(
     cyaPpm: steps.includes('cyanuricAcid') ? getReading('cyanuricAcid') : null,
     boratePpm,
   };
+  const plan = planDoses(readings, settings, getTreatmentCycles(parentChain, readings));
   const lsi = calculateLsi(readings);
   return {
     type: 'test',
-    ...createPlanFields(identity, planDoses(readings, settings, previousCycles)),
+    ...createPlanFields(identity, plan),
     ...commonFields,
     ...readings,
     parentSessionId: draft.parentSessionId,

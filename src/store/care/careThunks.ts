@@ -1,0 +1,117 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+import { subDays } from 'date-fns/subDays';
+import { planSoak, planWaterChange, type BatherLoad } from '../../chemistry/carePlans';
+import { STAGED_FRACTION, stageDose, type DoseParameter } from '../../chemistry/dose';
+import { MAX_SANITIZER_FOR_PH_TEST_PPM } from '../../chemistry/gates';
+import type { DosePlan } from '../../chemistry/planDoses';
+import { calculateChange, type Chemical } from '../../chemistry/rateTable';
+import type { Dose } from '../../storage/schemas/dose';
+import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
+import { createId, createPlanFields, type RecordIdentity } from '../history/createRecord';
+import { recordsSaved } from '../history/historySlice';
+import { selectSettings, updateSettings } from '../settingsSlice';
+import { stopJetsTimer } from '../timer/timerThunks';
+import type { AppThunk, RootState } from '../types';
+import type { WaterState } from '../water/waterState';
+
+const EMPTY_PLAN: DosePlan = {
+  doses: [],
+  advice: [],
+  isAerationOn: false,
+  isAerationRequired: false,
+};
+
+const MAIN_PARAMETERS: Record<Chemical, DoseParameter> = {
+  liquid_chlorine: 'FC',
+  dichlor: 'FC',
+  cal_hypo: 'FC',
+  granular_bromine: 'BR',
+  sodium_bromide: 'NaBr',
+  baking_soda: 'TA',
+  soda_ash: 'pH',
+  muriatic_acid: 'pH',
+  dry_acid: 'pH',
+  calcium_increaser: 'CH',
+};
+
+function createIdentity(state: RootState, timeMs: number): RecordIdentity {
+  return {
+    id: createId(),
+    createdAt: createTimestamp(timeMs),
+    settingsSnapshot: selectSettings(state),
+  };
+}
+
+export type SoakDoseBlocker = 'no_recent_ph' | 'sanitizer_too_high';
+
+/** Returns why a dose after a soak needs a quick check first, or null if it does not. */
+export function findSoakDoseBlocker(water: WaterState, nowMs: number): SoakDoseBlocker | null {
+  if (
+    water.lastPh === null ||
+    nowMs - parseTimestamp(water.lastPh.createdAt) > millisecondsInWeek
+  ) {
+    return 'no_recent_ph';
+  }
+  return (water.lastSanitizerPpm ?? 0) > MAX_SANITIZER_FOR_PH_TEST_PPM
+    ? 'sanitizer_too_high'
+    : null;
+}
+
+/** Records a soak and returns its id. */
+export function recordSoak(load: BatherLoad, lastPh: number): AppThunk<string> {
+  return (dispatch, getState, { clock }) => {
+    const identity = createIdentity(getState(), clock.getNowMs());
+    const plan = planSoak(load, lastPh, identity.settingsSnapshot);
+    dispatch(recordsSaved([{ type: 'soak', ...createPlanFields(identity, plan), ...load }]));
+    return identity.id;
+  };
+}
+
+/** Records `amountBase` mL or grams of `chemical` as applied now, outside any plan. Returns the record id. */
+export function recordAddition(chemical: Chemical, amountBase: number): AppThunk<string> {
+  return (dispatch, getState, { clock }) => {
+    const identity = createIdentity(getState(), clock.getNowMs());
+    const settings = identity.settingsSnapshot;
+    const change = calculateChange(chemical, amountBase / STAGED_FRACTION, settings);
+    const plannedDose = stageDose(
+      { chemical, parameter: MAIN_PARAMETERS[chemical], change },
+      settings,
+    );
+
+    const fields = createPlanFields(identity, { ...EMPTY_PLAN, doses: [plannedDose] });
+    const doses = fields.doses.map((dose): Dose => ({
+      ...dose,
+      status: 'applied',
+      appliedAt: identity.createdAt,
+    }));
+    dispatch(recordsSaved([{ type: 'addition', ...fields, doses, boratePpm: null }]));
+    return identity.id;
+  };
+}
+
+export function recordBorateLevel(boratePpm: number): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const fields = createPlanFields(createIdentity(getState(), clock.getNowMs()), EMPTY_PLAN);
+    dispatch(recordsSaved([{ type: 'addition', ...fields, boratePpm }]));
+  };
+}
+
+/** Records a water change and returns its id. One from an earlier day gets no bromide dose. */
+export function recordWaterChange(replacedFraction: number, ageDays: number): AppThunk<string> {
+  return (dispatch, getState, { clock }) => {
+    const identity = createIdentity(getState(), subDays(clock.getNowMs(), ageDays).getTime());
+    const settings = identity.settingsSnapshot;
+    const plan = ageDays === 0 ? planWaterChange(replacedFraction, settings) : EMPTY_PLAN;
+
+    if (ageDays === 0) dispatch(stopJetsTimer());
+    dispatch(
+      recordsSaved([
+        { type: 'water_change', ...createPlanFields(identity, plan), replacedFraction },
+      ]),
+    );
+    if (replacedFraction === 1 && settings.dichlorPhase === 'liquid') {
+      dispatch(updateSettings({ dichlorPhase: 'dichlor' }));
+    }
+    return identity.id;
+  };
+}

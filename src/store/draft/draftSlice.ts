@@ -1,0 +1,81 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Settings } from '../../chemistry/settings';
+import { getStepLimits, snapStepValue, type TestStep } from '../../chemistry/testSteps';
+import type { Draft } from '../../storage/schemas/draft';
+import { recordsDeleted, recordsSaved } from '../history/historySlice';
+import { BLANK_VALUES } from './initialValues';
+
+function confirmStep(draft: Draft, step: TestStep): void {
+  if (!draft.confirmedSteps.includes(step)) draft.confirmedSteps.push(step);
+}
+
+function setCurrentValue(draft: Draft, value: number): void {
+  draft.values[draft.currentStep] = snapStepValue(draft.currentStep, value, draft.settingsSnapshot);
+  confirmStep(draft, draft.currentStep);
+}
+
+/** Without its parent nothing checks a re-test for a repeated dose, so prefilled counts are cleared. */
+function detachFromParent(draft: Draft): void {
+  const confirmedValues = draft.confirmedSteps.map((step) => [step, draft.values[step]]);
+  draft.values = { ...draft.values, ...BLANK_VALUES, ...Object.fromEntries(confirmedValues) };
+  draft.parentSessionId = null;
+  draft.currentStep = 'temperature';
+}
+
+const draftSlice = createSlice({
+  name: 'draft',
+  initialState: null as Draft | null,
+  reducers: {
+    draftStarted: (_draft, action: PayloadAction<Draft>) => action.payload,
+    draftDiscarded: () => null,
+    stepOpened(draft, action: PayloadAction<TestStep>) {
+      if (draft) draft.currentStep = action.payload;
+    },
+    stepConfirmed(draft, action: PayloadAction<TestStep>) {
+      if (draft) confirmStep(draft, action.payload);
+    },
+    /** The payload is a signed number of increments. */
+    valueStepped(draft, action: PayloadAction<number>) {
+      if (!draft) return;
+      const { increment } = getStepLimits(draft.currentStep, draft.settingsSnapshot);
+      setCurrentValue(draft, draft.values[draft.currentStep] + action.payload * increment);
+    },
+    countReset(draft) {
+      if (draft) setCurrentValue(draft, 0);
+    },
+    sampleSizeChanged(draft, action: PayloadAction<Settings['fcSampleMl']>) {
+      if (!draft) return;
+      draft.settingsSnapshot.fcSampleMl = action.payload;
+      // A prefilled count belongs to the previous sample size.
+      for (const step of ['sanitizer', 'combinedChlorine'] as const) {
+        if (!draft.confirmedSteps.includes(step)) draft.values[step] = 0;
+      }
+    },
+    /** The payload is the time at which the owner confirmed that the readings are current. */
+    draftRenewed(draft, action: PayloadAction<string>) {
+      if (draft) draft.createdAt = action.payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(recordsSaved, (draft, action) =>
+        action.payload.some(({ id }) => id === draft?.id) ? null : draft,
+      )
+      .addCase(recordsDeleted, (draft, action) => {
+        if (draft?.parentSessionId && action.payload.ids.includes(draft.parentSessionId)) {
+          detachFromParent(draft);
+        }
+      }),
+});
+
+export const draftReducer = draftSlice.reducer;
+export const {
+  draftStarted,
+  draftDiscarded,
+  draftRenewed,
+  stepOpened,
+  stepConfirmed,
+  valueStepped,
+  countReset,
+  sampleSizeChanged,
+} = draftSlice.actions;

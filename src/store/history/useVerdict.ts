@@ -1,0 +1,38 @@
+import { formatVerdict, type Verdict, type VerdictExpiry } from '../../formatting/verdict';
+import { useClockSelector } from '../../services/clockHooks';
+import { isDoseApplied } from '../../storage/appliedAmount';
+import type { HistoryRecord, MeasurementRecord } from '../../storage/schemas/records';
+import { useAppSelector } from '../hooks';
+import { selectLastAppliedDose } from '../plan/planSelectors';
+import type { RootState } from '../types';
+import { hasExpired } from './expiry';
+import { selectRecords } from './historySelectors';
+
+const EXPIRY_BY_NEWER_RECORD: Record<HistoryRecord['type'], VerdictExpiry> = {
+  test: 'superseded',
+  quick_check: 'superseded',
+  imported: 'superseded',
+  soak: 'bathed',
+  addition: 'treated',
+  water_change: 'water_changed',
+};
+
+/** Returns the event since `record` that invalidates its verdict, if there is one. */
+function selectEventExpiry(state: RootState, record: MeasurementRecord): VerdictExpiry | null {
+  const newestRecord = selectRecords(state)[0] ?? record;
+  if (newestRecord.id !== record.id) return EXPIRY_BY_NEWER_RECORD[newestRecord.type];
+
+  const isTreated =
+    record.hasMissingDoses ||
+    record.aerationStartedAt !== null ||
+    record.doses.some(isDoseApplied) ||
+    (selectLastAppliedDose(state)?.appliedAt ?? '') > record.createdAt;
+  return isTreated ? 'treated' : null;
+}
+
+/** Returns the bathing verdict of `record` as it stands now. */
+export function useVerdict(record: MeasurementRecord): Verdict {
+  const eventExpiry = useAppSelector((state) => selectEventExpiry(state, record));
+  const timeExpiry = useClockSelector((nowMs) => (hasExpired(record, nowMs) ? 'timeout' : null));
+  return formatVerdict(record, eventExpiry ?? timeExpiry);
+}

@@ -1,0 +1,23 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Dose } from '../../storage/schemas/dose';
+import { selectRecords } from '../history/historySelectors';
+
+export const selectLastAppliedDose = createSelector([selectRecords], (records) => {
+  let lastDose: Dose | undefined;
+  for (const record of records) {
+    for (const dose of record.doses) {
+      if ((dose.appliedAt ?? '') > (lastDose?.appliedAt ?? '')) lastDose = dose;
+    }
+  }
+  return lastDose;
+});
+
+export const selectLatestWaterChange = createSelector([selectRecords], (records) =>
+  records.find((record) => record.type === 'water_change'),
+);
+
+/** Returns the id of the newest test, unless a water change has made its readings irrelevant. */
+export const selectRetestableId = createSelector([selectRecords], (records) => {
+  const record = records.find(({ type }) => type === 'test' || type === 'water_change');
+  return record?.type === 'test' ? record.id : null;
+});

@@ -1,0 +1,93 @@
+import { isDosePending } from '../../chemistry/dose';
+import { isDoseApplied } from '../../storage/appliedAmount';
+import type { Dose } from '../../storage/schemas/dose';
+import { createTimestamp } from '../../storage/timestamps';
+import { hasExpired } from '../history/expiry';
+import { selectPlanRecord } from '../history/historySelectors';
+import { updateRecord } from '../history/historyThunks';
+import { rewindJetsTimer, startJetsTimer } from '../timer/timerThunks';
+import type { AppThunk } from '../types';
+
+function updateDoses(recordId: string, updateOneDose: (dose: Dose) => Dose): AppThunk {
+  return (dispatch, getState) => {
+    const record = selectPlanRecord(getState(), recordId);
+    if (record) dispatch(updateRecord({ ...record, doses: record.doses.map(updateOneDose) }));
+  };
+}
+
+function updateDose({ id, sessionId }: Dose, changes: Partial<Dose>): AppThunk {
+  return updateDoses(sessionId, (dose) => (dose.id === id ? { ...dose, ...changes } : dose));
+}
+
+/** Records `dose` as applied now, and restarts the jets timer. */
+export function applyDose(dose: Dose): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    const nowMs = clock.getNowMs();
+    const appliedAt = createTimestamp(nowMs);
+    dispatch(updateDose(dose, { status: 'applied', appliedAt, isUnavailable: false }));
+    void dispatch(startJetsTimer(dose.sessionId, nowMs));
+  };
+}
+
+/** Returns whether `dose` is `target`, or a second half that has not been applied and follows it. */
+function isSameOrDependent(dose: Dose, target: Dose): boolean {
+  return dose.id === target.id || (dose.isSecondHalf && !isDoseApplied(dose));
+}
+
+export function skipDose(target: Dose): AppThunk {
+  return updateDoses(target.sessionId, (dose) =>
+    isSameOrDependent(dose, target) && !dose.isRequired ? { ...dose, status: 'skipped' } : dose,
+  );
+}
+
+/** Reverts an applied or skipped dose to recommended. */
+export function undoDose(target: Dose): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      updateDoses(target.sessionId, (dose) =>
+        isSameOrDependent(dose, target)
+          ? { ...dose, status: 'recommended', appliedAt: null, correctedAmountBase: null }
+          : dose,
+      ),
+    );
+    if (isDoseApplied(target)) dispatch(rewindJetsTimer(target.sessionId));
+  };
+}
+
+export function setDoseUnavailable(dose: Dose, isUnavailable: boolean): AppThunk {
+  return updateDose(dose, { isUnavailable });
+}
+
+export function correctDoseAmount(dose: Dose, correctedAmountBase: number): AppThunk {
+  return updateDose(dose, { correctedAmountBase });
+}
+
+export function startAeration(recordId: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const record = selectPlanRecord(getState(), recordId);
+    if (!record) return;
+    const nowMs = clock.getNowMs();
+    dispatch(updateRecord({ ...record, aerationStartedAt: createTimestamp(nowMs) }));
+    void dispatch(startJetsTimer(recordId, nowMs));
+  };
+}
+
+/** Records the pending doses in `appliedDoseIds` as applied, and the other pending ones as skipped. */
+export function resolvePendingDoses(recordId: string, appliedDoseIds: string[]): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const record = selectPlanRecord(getState(), recordId);
+    if (!record?.doses.some(isDosePending)) return;
+
+    // The true time is unknown. While it may be recent, "now" keeps the interval between products.
+    const nowMs = clock.getNowMs();
+    const appliedAt = hasExpired(record, nowMs) ? record.createdAt : createTimestamp(nowMs);
+    dispatch(
+      updateDoses(recordId, (dose) => {
+        if (!isDosePending(dose)) return dose;
+        return appliedDoseIds.includes(dose.id)
+          ? { ...dose, status: 'applied', appliedAt }
+          : { ...dose, status: 'skipped' };
+      }),
+    );
+  };
+}

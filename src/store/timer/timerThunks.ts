@@ -1,0 +1,78 @@
+import { JETS_DURATION_MS } from '../../chemistry/dose';
+import { formatTimerNotification } from '../../formatting/jets';
+import type { NotificationScheduler, ScheduledNotification } from '../../services/types';
+import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
+import { selectPlanRecord } from '../history/historySelectors';
+import { saveState } from '../persistence';
+import type { AppThunk } from '../types';
+import { timerNotificationSynced, type NotificationOutcome } from '../notificationStatusSlice';
+import { timerCleared, timerSet } from './timerSlice';
+
+const FAILED_OUTCOME: NotificationOutcome = { status: 'failed', notificationId: null };
+
+/** Starts the single timer. It is saved before the permission prompt, which can outlast the app. */
+export function startJetsTimer(sessionId: string, startedAtMs: number): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { notifications }) => {
+    dispatch(timerSet({ sessionId, endsAt: createTimestamp(startedAtMs + JETS_DURATION_MS) }));
+    await dispatch(saveState());
+    try {
+      if (!getState().preferences.hasSeenNotificationPrompt)
+        await notifications.requestPermission();
+      await dispatch(syncTimerNotification());
+    } catch {
+      dispatch(timerNotificationSynced(FAILED_OUTCOME));
+    }
+  };
+}
+
+export function stopJetsTimer(): AppThunk {
+  return (dispatch, getState) => {
+    if (getState().timer === null) return;
+    dispatch(timerCleared());
+    void dispatch(syncTimerNotification());
+  };
+}
+
+/** After an undo, times the jets from the last remaining step of the record, or stops the timer. */
+export function rewindJetsTimer(recordId: string): AppThunk {
+  return (dispatch, getState) => {
+    const record = selectPlanRecord(getState(), recordId);
+    if (!record || getState().timer?.sessionId !== recordId) return;
+
+    const startTimesMs = [record.aerationStartedAt, ...record.doses.map((dose) => dose.appliedAt)]
+      .filter((timestamp) => timestamp !== null)
+      .map(parseTimestamp);
+    dispatch(stopJetsTimer());
+    if (startTimesMs.length > 0) void dispatch(startJetsTimer(recordId, Math.max(...startTimesMs)));
+  };
+}
+
+async function scheduleIfPermitted(
+  notifications: NotificationScheduler,
+  notification: ScheduledNotification,
+): Promise<NotificationOutcome> {
+  const status = await notifications.getDeliveryStatus();
+  if (status === 'denied') return { status, notificationId: null };
+  return { status, notificationId: await notifications.scheduleTimerNotification(notification) };
+}
+
+/** Makes the system notification match the timer. It is idempotent, and never rejects. */
+export function syncTimerNotification(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock, notifications }) => {
+    const { timer } = getState();
+    const record = selectPlanRecord(getState(), timer?.sessionId ?? null);
+    try {
+      if (!timer || !record) {
+        await notifications.cancelTimerNotification();
+      } else if (parseTimestamp(timer.endsAt) > clock.getNowMs()) {
+        const timestampMs = parseTimestamp(timer.endsAt);
+        const notification = { timestampMs, ...formatTimerNotification(record) };
+        dispatch(timerNotificationSynced(await scheduleIfPermitted(notifications, notification)));
+      }
+    } catch {
+      if (timer) dispatch(timerNotificationSynced(FAILED_OUTCOME));
+    }
+    // The timer may have been stopped or restarted while the calls above were pending.
+    if (getState().timer?.endsAt !== timer?.endsAt) await dispatch(syncTimerNotification());
+  };
+}

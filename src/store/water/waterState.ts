@@ -1,0 +1,108 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isSanitizerDose } from '../../chemistry/dose';
+import type { Sanitizer } from '../../chemistry/settings';
+import { calculateDichlorCyaPpm } from '../../chemistry/waterLife';
+import { getAppliedAmountBase, isDoseApplied } from '../../storage/appliedAmount';
+import type {
+  HistoryRecord,
+  ImportedHistoryRecord,
+  MeasurementRecord,
+  PlanRecord,
+  WaterChangeRecord,
+} from '../../storage/schemas/records';
+import { parseTimestamp } from '../../storage/timestamps';
+import { selectRecords } from '../history/historySelectors';
+
+/** What is known of the water now in the spa. It is derived from the history and never stored. */
+export interface WaterState {
+  /** The time of the last fresh fill; null when none is recorded. */
+  filledAtMs: number | null;
+  /** The volume-weighted fill time, which each partial change moves forward. */
+  meanFilledAtMs: number | null;
+  batherCount: number;
+  boratePpm: number;
+  lastCyaPpm: number;
+  /** The CYA that dichlor has added since `lastCyaPpm` was measured. */
+  dichlorCyaPpm: number;
+  lastPh: { value: number; createdAt: string } | null;
+  lastSanitizerPpm: number | null;
+  /** The first sanitizer that was measured in, or applied to, this water. */
+  sanitizer: Sanitizer | null;
+}
+
+const UNKNOWN_WATER: WaterState = {
+  filledAtMs: null,
+  meanFilledAtMs: null,
+  batherCount: 0,
+  boratePpm: 0,
+  lastCyaPpm: 0,
+  dichlorCyaPpm: 0,
+  lastPh: null,
+  lastSanitizerPpm: null,
+  sanitizer: null,
+};
+
+function isFreshFill(record: HistoryRecord): boolean {
+  return record.type === 'water_change' && record.replacedFraction === 1;
+}
+
+function applyWaterChange(water: WaterState, record: WaterChangeRecord): void {
+  const changedAtMs = parseTimestamp(record.createdAt);
+  const remainingFraction = 1 - record.replacedFraction;
+  if (isFreshFill(record)) {
+    water.filledAtMs = changedAtMs;
+    water.meanFilledAtMs = changedAtMs;
+  } else if (water.meanFilledAtMs !== null) {
+    water.meanFilledAtMs += (changedAtMs - water.meanFilledAtMs) * record.replacedFraction;
+  }
+  water.batherCount *= remainingFraction;
+  water.boratePpm *= remainingFraction;
+  water.lastCyaPpm *= remainingFraction;
+  water.dichlorCyaPpm *= remainingFraction;
+  water.lastPh = null;
+  water.lastSanitizerPpm = null;
+}
+
+function applyReadings(water: WaterState, record: MeasurementRecord | ImportedHistoryRecord): void {
+  if (record.ph !== null) water.lastPh = { value: record.ph, createdAt: record.createdAt };
+  water.lastSanitizerPpm = record.sanitizerPpm ?? water.lastSanitizerPpm;
+  if (record.type !== 'imported' && record.sanitizerPpm > 0) {
+    water.sanitizer ??= record.settingsSnapshot.sanitizer;
+  }
+
+  if (record.type === 'quick_check' || record.cyaPpm === null) return;
+  if (record.type === 'imported' || record.isCyaConfirmed) {
+    water.lastCyaPpm = record.cyaPpm;
+    water.dichlorCyaPpm = 0;
+  }
+}
+
+function applyDoses(water: WaterState, { doses, settingsSnapshot }: PlanRecord): void {
+  for (const dose of doses.filter(isDoseApplied)) {
+    if (isSanitizerDose(dose) || dose.chemical === 'sodium_bromide') {
+      water.sanitizer ??= settingsSnapshot.sanitizer;
+    }
+    if (dose.chemical === 'dichlor') {
+      water.dichlorCyaPpm += calculateDichlorCyaPpm(getAppliedAmountBase(dose), settingsSnapshot);
+    }
+  }
+}
+
+/** Replays the records since the last fresh fill. `records` is newest first. */
+export function deriveWaterState(records: HistoryRecord[]): WaterState {
+  const fillIndex = records.findIndex(isFreshFill);
+  const recordsSinceFill = records.slice(0, fillIndex === -1 ? records.length : fillIndex + 1);
+
+  const water = { ...UNKNOWN_WATER };
+  for (const record of recordsSinceFill.reverse()) {
+    if (record.type === 'water_change') applyWaterChange(water, record);
+    else if (record.type === 'soak') water.batherCount += record.batherCount;
+    else if (record.type === 'addition') water.boratePpm = record.boratePpm ?? water.boratePpm;
+    else applyReadings(water, record);
+
+    if (record.type !== 'imported') applyDoses(water, record);
+  }
+  return water;
+}
+
+export const selectWaterState = createSelector([selectRecords], deriveWaterState);
