@@ -1,0 +1,92 @@
+import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AboutScreen } from '../screens/About/AboutScreen';
+import { AdditionScreen } from '../screens/Addition/AdditionScreen';
+import { CareScreen } from '../screens/Care/CareScreen';
+import { DosePlanScreen } from '../screens/DosePlan/DosePlanScreen';
+import { FreshFillScreen } from '../screens/FreshFill/FreshFillScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { JetsTimerScreen } from '../screens/JetsTimer/JetsTimerScreen';
+import { NoteScreen } from '../screens/Note/NoteScreen';
+import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
+import { ResultsScreen } from '../screens/Results/ResultsScreen';
+import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
+import { SetupScreen } from '../screens/Setup/SetupScreen';
+import { SoakScreen } from '../screens/Soak/SoakScreen';
+import { TestWizardScreen } from '../screens/TestWizard/TestWizardScreen';
+import { WaterChangeScreen } from '../screens/WaterChange/WaterChangeScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectHasCompletedSetup } from '../store/settingsSlice';
+import { useActiveTimer, type ActiveTimer } from '../store/timer/useActiveTimer';
+import { colors } from '../theme/colors';
+import type { RootStackParamList } from './types';
+import { VaultNavigator } from './VaultNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.surface,
+    border: colors.border,
+  },
+};
+
+function createTimerState({ record }: ActiveTimer): InitialState {
+  return {
+    routes: [
+      { name: 'Home' },
+      { name: 'DosePlan', params: { recordId: record.id } },
+      { name: 'JetsTimer' },
+    ],
+  };
+}
+
+export function RootNavigator({
+  shouldRestoreTimer,
+}: {
+  shouldRestoreTimer: boolean;
+}): ReactElement {
+  const hasCompletedSetup = useAppSelector(selectHasCompletedSetup);
+  const timer = useActiveTimer();
+
+  return (
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      initialState={shouldRestoreTimer && timer ? createTimerState(timer) : undefined}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, title: 'Dropwise' }}>
+        {hasCompletedSetup ? (
+          <>
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Setup" component={SetupScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen
+              name="TestWizard"
+              component={TestWizardScreen}
+              options={{ gestureEnabled: false }}
+            />
+            <Stack.Screen name="Results" component={ResultsScreen} />
+            <Stack.Screen name="DosePlan" component={DosePlanScreen} />
+            <Stack.Screen name="JetsTimer" component={JetsTimerScreen} />
+            <Stack.Screen name="Vault" component={VaultNavigator} />
+            <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+            <Stack.Screen name="Note" component={NoteScreen} />
+            <Stack.Screen name="Care" component={CareScreen} />
+            <Stack.Screen name="Soak" component={SoakScreen} />
+            <Stack.Screen name="Addition" component={AdditionScreen} />
+            <Stack.Screen name="WaterChange" component={WaterChangeScreen} />
+            <Stack.Screen name="FreshFill" component={FreshFillScreen} />
+            <Stack.Screen name="Reminders" component={RemindersScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="FirstSetup" component={SetupScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+type RecordParams = { recordId: string };
+
+export type RootStackParamList = {
+  FirstSetup: undefined;
+  Home: undefined;
+  Setup: undefined;
+  About: undefined;
+  TestWizard: undefined;
+  Results: RecordParams;
+  DosePlan: RecordParams;
+  JetsTimer: undefined;
+  Vault: { screen: keyof VaultTabParamList } | undefined;
+  SessionDetail: RecordParams;
+  Note: RecordParams;
+  Care: undefined;
+  Soak: undefined;
+  Addition: undefined;
+  WaterChange: undefined;
+  FreshFill: RecordParams;
+  Reminders: undefined;
+};
+
+export type VaultTabParamList = {
+  History: undefined;
+  Trends: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

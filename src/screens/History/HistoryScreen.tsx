@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Emblem } from '../../components/Emblem';
+import { HeroCard } from '../../components/HeroCard';
+import type { HistoryRecord } from '../../storage/schemas/records';
+import { selectRecords } from '../../store/history/historySelectors';
+import { useAppSelector } from '../../store/hooks';
+import { contentColumn, spacing } from '../../theme/layout';
+import { DeleteSheet } from '../shared/DeleteSheet';
+import { HistoryItem } from './HistoryItem';
+
+export function HistoryScreen(): ReactElement {
+  const records = useAppSelector(selectRecords);
+  const [recordToDelete, setRecordToDelete] = useState<HistoryRecord | null>(null);
+
+  return (
+    <>
+      <FlatList
+        data={records}
+        renderItem={({ item, index }) => (
+          <HistoryItem
+            record={item}
+            previousCreatedAt={records[index - 1]?.createdAt}
+            onDelete={setRecordToDelete}
+          />
+        )}
+        ListEmptyComponent={
+          <HeroCard
+            illustration={<Emblem icon="history" />}
+            title="Nothing here yet"
+            body="Every test you finish is saved here, on this phone."
+          />
+        }
+        initialNumToRender={8}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+      />
+      {recordToDelete && (
+        <DeleteSheet record={recordToDelete} onClose={() => setRecordToDelete(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...contentColumn, flexGrow: 1, paddingBottom: spacing.md },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+import { interpolateLinearly } from '../../chemistry/numbers';
+import { colors, type ColorName } from '../../theme/colors';
+
+const WIDTH = 84;
+const HEIGHT = 28;
+const DOT_RADIUS = 4;
+
+/** A line through `values`, oldest first, that ends in a dot. A single value gives a level line. */
+export function Sparkline({
+  values,
+  endColor,
+}: {
+  values: number[];
+  endColor: ColorName;
+}): ReactElement {
+  const lineValues = values.length === 1 ? [...values, ...values] : values;
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  const points = lineValues.map((value, index) => ({
+    x: interpolateLinearly(index, [0, 1], [lineValues.length - 1, WIDTH - DOT_RADIUS]),
+    y:
+      min === max
+        ? HEIGHT / 2
+        : interpolateLinearly(value, [min, HEIGHT - DOT_RADIUS], [max, DOT_RADIUS]),
+  }));
+  const lastPoint = points.at(-1);
+
+  return (
+    <Svg
+      width="100%"
+      height={HEIGHT}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      preserveAspectRatio="xMinYMid meet"
+    >
+      <Polyline
+        points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill="none"
+        stroke={colors.accent}
+        strokeOpacity={values.length === 1 ? 0.2 : 0.75}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Circle cx={lastPoint?.x} cy={lastPoint?.y} r={DOT_RADIUS} fill={colors[endColor]} />
+    </Svg>
+  );
+}

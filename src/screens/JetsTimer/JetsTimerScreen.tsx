@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { formatJetsInstruction, formatNextAction } from '../../formatting/jets';
+import { useCloseWhenMissing, useRootNavigation } from '../../routes/navigation';
+import { useAppDispatch } from '../../store/hooks';
+import { getDoseQueue } from '../../store/plan/doseQueue';
+import { usePlanLock } from '../../store/plan/usePlanLock';
+import { stopJetsTimer } from '../../store/timer/timerThunks';
+import { useActiveTimer, type ActiveTimer } from '../../store/timer/useActiveTimer';
+import { FollowUpActions } from '../shared/FollowUpActions';
+import { AppliedDosesCard } from './AppliedDosesCard';
+import { NextDoseRow } from './NextDoseRow';
+import { NotificationStatusLine } from './NotificationStatusLine';
+import { TimerDial } from './TimerDial';
+import { TimerWater } from './TimerWater';
+
+export function JetsTimerScreen(): ReactElement | null {
+  const timer = useActiveTimer();
+  useCloseWhenMissing(timer === null);
+  return timer && <JetsTimer timer={timer} />;
+}
+
+function JetsTimer({
+  timer: { record, endsAtMs, hasEnded },
+}: {
+  timer: ActiveTimer;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
+  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+  const [nextDose] = usePlanLock(record) === null ? getDoseQueue(record) : [];
+  const stopTimer = (): void => dispatch(stopJetsTimer());
+  useAnnouncement(hasEnded ? `Jets timer finished. ${formatNextAction(record)}.` : null);
+
+  const stopButton = (
+    <Button
+      label={hasEnded ? 'Clear' : 'Stop'}
+      variant="secondary"
+      flex={1}
+      onPress={hasEnded ? stopTimer : () => setIsConfirmingStop(true)}
+    />
+  );
+  const homeButton = (
+    <IconButton icon="home" label="Home" color="textSecondary" onPress={navigation.popToTop} />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Jets Timer" onBack={navigation.goBack} action={homeButton} />}
+      footer={
+        <FollowUpActions
+          record={record}
+          isPrimary={nextDose === undefined}
+          leadingButton={stopButton}
+        />
+      }
+    >
+      <TimerDial endsAtMs={endsAtMs} endLabel={record.type === 'test' ? 'Re-test at' : 'Ends at'}>
+        <TimerWater isMoving={!hasEnded} hasBubbles={record.isAerationOn && !hasEnded} />
+      </TimerDial>
+      {hasEnded ? (
+        <Notice
+          icon="bell"
+          color="ok"
+          title={formatNextAction(record)}
+          body="The water has had time to mix."
+        />
+      ) : (
+        <Notice icon="bubbles" {...formatJetsInstruction(record)} />
+      )}
+      {nextDose && <NextDoseRow dose={nextDose} record={record} />}
+      <AppliedDosesCard record={record} />
+      {!hasEnded && <NotificationStatusLine />}
+      {isConfirmingStop && (
+        <ConfirmSheet
+          title="Stop the timer?"
+          body="What you added stays on record, but you won't be told when the water has mixed."
+          confirmLabel="Stop timer"
+          cancelLabel="Keep running"
+          onConfirm={stopTimer}
+          onCancel={() => setIsConfirmingStop(false)}
+        />
+      )}
+    </Screen>
+  );
+}

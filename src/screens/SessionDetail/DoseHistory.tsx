@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { DoseOutcomeHeader } from '../../components/DoseHeader';
+import { Touchable } from '../../components/Touchable';
+import { CHEMICAL_NAMES } from '../../formatting/chemicals';
+import { formatTime } from '../../formatting/dates';
+import { formatDoseOutcome } from '../../formatting/doses';
+import { isDoseApplied } from '../../storage/appliedAmount';
+import type { Dose } from '../../storage/schemas/dose';
+import type { PlanRecord } from '../../storage/schemas/records';
+import { CorrectAmountSheet } from '../shared/CorrectAmountSheet';
+
+/** What became of each dose of `record`. */
+export function DoseHistory({ record }: { record: PlanRecord }): ReactElement | null {
+  const [doseToCorrect, setDoseToCorrect] = useState<Dose | null>(null);
+  const { doses, aerationStartedAt, hasMissingDoses } = record;
+  const { volumeUnit } = record.settingsSnapshot;
+  if (doses.length === 0 && !hasMissingDoses) return null;
+
+  return (
+    <Card>
+      <AppText variant="captionStrong" color="textSecondary">
+        Doses
+      </AppText>
+      {hasMissingDoses && <AppText>Some of these doses couldn't be read.</AppText>}
+      {aerationStartedAt !== null && (
+        <DoseOutcomeHeader
+          title="Jets with air"
+          outcome={{
+            kind: 'applied',
+            label: 'Done',
+            detail: `Started at ${formatTime(aerationStartedAt)}`,
+          }}
+        />
+      )}
+      {doses.map((dose) => {
+        const header = (
+          <DoseOutcomeHeader
+            key={dose.id}
+            title={CHEMICAL_NAMES[dose.chemical]}
+            outcome={formatDoseOutcome(dose, volumeUnit)}
+          />
+        );
+        return isDoseApplied(dose) ? (
+          <Touchable
+            key={dose.id}
+            accessibilityHint="Change the amount"
+            onPress={() => setDoseToCorrect(dose)}
+          >
+            {header}
+          </Touchable>
+        ) : (
+          header
+        );
+      })}
+      {doses.some(isDoseApplied) && (
+        <AppText variant="caption">Tap an added dose to change its amount</AppText>
+      )}
+      {doseToCorrect && (
+        <CorrectAmountSheet
+          dose={doseToCorrect}
+          volumeUnit={volumeUnit}
+          onClose={() => setDoseToCorrect(null)}
+        />
+      )}
+    </Card>
+  );
+}

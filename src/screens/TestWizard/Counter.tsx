@@ -1,0 +1,185 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getReadingLevel, TARGETS } from '../../chemistry/targets';
+import {
+  convertStepValue,
+  getStepLimits,
+  getStepTarget,
+  isDropCountStep,
+} from '../../chemistry/testSteps';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Row';
+import { StepperKey } from '../../components/StepperKey';
+import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { formatFixed, formatRange } from '../../formatting/numbers';
+import {
+  formatReading,
+  getReadingName,
+  getReadingUnit,
+  LEVEL_LABELS,
+} from '../../formatting/readings';
+import { lowercaseFirst } from '../../formatting/text';
+import { countReset, valueStepped } from '../../store/draft/draftSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { colors } from '../../theme/colors';
+import { radii, spacing, useIsCompact } from '../../theme/layout';
+import { selectStepValue, type WizardState } from './wizardState';
+
+/** The counter stays on screen, so its text scales less than the instructions that scroll. */
+const MAX_TEXT_SCALE = 1.2;
+
+interface Props {
+  wizard: WizardState;
+  onIncrease: () => void;
+}
+
+/** The value of the current step and its keys: the only component that a drop tap re-renders. */
+export function Counter({ wizard, onIncrease }: Props): ReactElement {
+  const { step, settings, isRetest } = wizard;
+  const dispatch = useAppDispatch();
+  const isCompact = useIsCompact();
+  const value = useAppSelector((state) => selectStepValue(state, step));
+  const isPrefilled = useAppSelector(
+    ({ draft }) => isRetest && !draft?.confirmedSteps.includes(step),
+  );
+
+  const isDropCount = isDropCountStep(step);
+  const limits = getStepLimits(step, settings);
+  const fieldName = lowercaseFirst(getReadingName(step, settings.sanitizer));
+  const valueText = formatFixed(value, step === 'ph' ? 1 : 0);
+  const dropUnit = value === 1 ? 'drop' : 'drops';
+  const unit = isDropCount ? dropUnit : getReadingUnit(step, settings.tempUnit);
+  const valueLabel = `${valueText} ${unit}`.trim();
+  useAnnouncement(valueLabel);
+
+  // A three-digit drop count shares its row with a wide ppm figure.
+  const variants = isCompact ? (['score', 'figure'] as const) : (['counter', 'score'] as const);
+  const valueVariant = variants[isDropCount && value >= 100 ? 1 : 0];
+
+  return (
+    <View>
+      <Row gap="sm" style={isCompact ? styles.compactReadout : styles.readout}>
+        <View
+          accessible
+          role="group"
+          aria-label={isPrefilled ? `Last time, ${valueLabel}` : valueLabel}
+          style={styles.value}
+        >
+          <AppText
+            variant={valueVariant}
+            color={isPrefilled ? 'textSecondary' : 'textPrimary'}
+            isNumeric
+            style={styles.digits}
+          >
+            {valueText}
+          </AppText>
+          <View style={valueVariant === 'counter' ? styles.unit : styles.compactUnit}>
+            {isPrefilled && (
+              <AppText variant="captionStrong" color="high" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                Last time
+              </AppText>
+            )}
+            {unit !== '' && (
+              <AppText
+                variant={isCompact ? 'bodyStrong' : 'heading'}
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              >
+                {unit}
+              </AppText>
+            )}
+          </View>
+        </View>
+        {isPrefilled && isDropCount ? (
+          <Touchable onPress={() => dispatch(countReset())} style={styles.resetButton}>
+            <AppText
+              variant="bodyStrong"
+              color="textOnAccent"
+              isCentered
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
+              Count from 0
+            </AppText>
+          </Touchable>
+        ) : (
+          <ReadingSummary wizard={wizard} value={value} />
+        )}
+      </Row>
+      <Row>
+        <StepperKey
+          direction="decrease"
+          fieldName={fieldName}
+          isDisabled={value <= limits.min}
+          onPress={() => dispatch(valueStepped(-1))}
+          style={styles.key}
+        />
+        <StepperKey
+          direction="increase"
+          fieldName={fieldName}
+          isEmphasized
+          isDisabled={value >= limits.max}
+          onPress={() => {
+            dispatch(valueStepped(1));
+            onIncrease();
+          }}
+          style={isDropCount ? styles.wideKey : styles.key}
+        />
+      </Row>
+    </View>
+  );
+}
+
+/** A running drop count gets no low or high label, which could sway when the owner stops. */
+function ReadingSummary({
+  wizard: { step, settings },
+  value,
+}: {
+  wizard: WizardState;
+  value: number;
+}): ReactElement | null {
+  const isCompact = useIsCompact();
+  const target = getStepTarget(step, TARGETS[settings.sanitizer]);
+  if (target === null) return null;
+
+  const reading = convertStepValue(step, value, settings);
+  const level = getReadingLevel(reading, target);
+  return (
+    <View accessible style={styles.summary}>
+      {isDropCountStep(step) ? (
+        <AppText
+          variant={isCompact ? 'heading' : 'subtitle'}
+          isNumeric
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {formatReading(step, reading, settings.tempUnit)}
+        </AppText>
+      ) : (
+        <Badge label={LEVEL_LABELS[level]} color={level} />
+      )}
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        Target {formatRange(target)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { minHeight: 124 },
+  compactReadout: { minHeight: 76, marginTop: -spacing.sm },
+  value: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  digits: { flexShrink: 0, paddingRight: 2 },
+  unit: { paddingBottom: spacing.lg },
+  compactUnit: { paddingBottom: spacing.sm },
+  summary: { flexShrink: 1, alignItems: 'flex-end', gap: 2 },
+  resetButton: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.medium,
+    backgroundColor: colors.high,
+  },
+  key: { flex: 1 },
+  wideKey: { flex: 2 },
+});
