@@ -1,0 +1,11 @@
+import { HISTORY_STATES } from './historyStates';
+import { TESTING_STATES } from './testingStates';
+import { TREATMENT_STATES } from './treatmentStates';
+
+export const ALL_STATES = { ...TESTING_STATES, ...TREATMENT_STATES, ...HISTORY_STATES };
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+};

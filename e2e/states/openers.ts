@@ -1,0 +1,62 @@
+import { buildDraft, buildSettings, buildTest } from '../../test/builders';
+import type { AppDriver } from '../support/AppDriver';
+
+export type StateOpener = (app: AppDriver) => Promise<unknown>;
+type Action = string | RegExp | StateOpener;
+
+export const STATUS_CARD = /^(Tested|Checked) /;
+
+/** Returns an opener that launches with `options`, then taps each named button or runs each action. */
+export function openWith(
+  options: Parameters<AppDriver['launchApp']>[0],
+  ...actions: Action[]
+): StateOpener {
+  return async (app) => {
+    await app.launchApp(options);
+    for (const action of actions)
+      await (typeof action === 'function' ? action(app) : app.tapControl(action));
+  };
+}
+
+/** The current settings are those of the newest record. */
+export function openHistory(records, ...actions: Action[]) {
+  return openWith(
+    { data: { records, settings: records[0]?.settingsSnapshot ?? buildSettings() } },
+    ...actions,
+  );
+}
+
+export function openSample(...actions: Action[]) {
+  return openWith({ query: 'sample=three-months' }, ...actions);
+}
+
+export function openWizard(draftOptions, ...actions: Action[]) {
+  return openWith({ data: { draft: buildDraft(draftOptions) } }, /Resume test/, ...actions);
+}
+
+export function openResults(testOptions, ...actions: Action[]) {
+  return openHistory([buildTest(testOptions)], STATUS_CARD, ...actions);
+}
+
+export function openPlan(testOptions, ...actions: Action[]) {
+  return openResults(testOptions, 'See dose plan', ...actions);
+}
+
+export function chooseOption(
+  name: string | RegExp,
+  role: 'radio' | 'checkbox' | 'tab' = 'radio',
+): StateOpener {
+  return (app) => app.tapControl(name, role);
+}
+
+export function advanceUntil(durationMs: number, expectedText: string | RegExp): StateOpener {
+  return async (app) => {
+    await app.advanceTime(durationMs);
+    await app.expectText(expectedText);
+  };
+}
+
+export function scrollToText(text: string | RegExp): StateOpener {
+  return (app) =>
+    app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}

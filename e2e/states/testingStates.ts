@@ -1,0 +1,123 @@
+import {
+  applyAllDoses,
+  buildDraft,
+  buildQuickCheck,
+  buildTest,
+  buildTimestamp,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../test/builders';
+import { LOW_SANITIZER, UNBALANCED } from '../../test/scenarios';
+import {
+  advanceUntil,
+  chooseOption,
+  openHistory,
+  openPlan,
+  openResults,
+  openSample,
+  openWith,
+  openWizard,
+  scrollToText,
+  STATUS_CARD,
+  type StateOpener,
+} from './openers';
+
+const treatedTest = applyAllDoses(
+  buildTest({ values: UNBALANCED, createdAt: buildTimestamp(-HOUR_MS) }),
+);
+const retestDraft = { values: UNBALANCED, parentSessionId: treatedTest.id, confirmedSteps: [] };
+
+function openRetest(currentStep: string, ...buttonNames: string[]) {
+  return openWith(
+    { data: { records: [treatedTest], draft: buildDraft({ ...retestDraft, currentStep }) } },
+    /Resume test/,
+    ...buttonNames,
+  );
+}
+
+const failWrites: StateOpener = (app) =>
+  app.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error('Quota exceeded');
+    };
+  });
+
+/** The states of App, Setup, Home, the Test Wizard, Results and About. */
+export const TESTING_STATES: Record<string, StateOpener> = {
+  'app-save-failed': openHistory([], failWrites, 'Start Test'),
+  'app-unreadable': openWith({ data: {}, items: { 'sessions:0': '{"version":1,' } }),
+  'app-about': openHistory([], 'About'),
+
+  'setup-first-launch': openWith({}),
+  'setup-invalid-gallons': openWith({}, 'Save'),
+  'setup-invalid-liters': openWith({}, chooseOption('Liters'), 'Save'),
+  'setup-estimate': openWith({}, 'Not sure?'),
+  'setup-editing': openHistory([], 'Setup', chooseOption('Liters')),
+  'setup-bromine-granular': openHistory(
+    [],
+    'Setup',
+    chooseOption('Bromine'),
+    chooseOption('Granular'),
+    scrollToText('Mode'),
+  ),
+  'setup-more-options': openHistory(
+    [],
+    'Setup',
+    /More options/,
+    chooseOption(/Household bleach/, 'checkbox'),
+    scrollToText('Bleach strength'),
+  ),
+  'setup-unsaved': openHistory([], 'Setup', chooseOption('Liters'), 'Back'),
+
+  'home-no-tests': openHistory([]),
+  'home-ready': openSample(),
+  'home-open-plan': openHistory([buildTest({ values: UNBALANCED })]),
+  'home-expired-estimate': openHistory([
+    buildTest({ settings: { surface: 'basic' }, createdAt: buildTimestamp(-20 * HOUR_MS) }),
+  ]),
+  'home-resume': openWith({ data: { draft: buildDraft({ currentStep: 'alkalinity' }) } }),
+  'home-timer-running': openPlan({ values: UNBALANCED }, 'Start jets timer', 'Home'),
+  'home-timer-ended': openPlan(
+    { values: LOW_SANITIZER },
+    'Start jets timer',
+    'Home',
+    advanceUntil(46 * MINUTE_MS, 'Jets timer finished'),
+  ),
+
+  'wizard-temperature': openWizard({}),
+  'wizard-chlorine': openWizard({ currentStep: 'sanitizer', values: UNBALANCED }),
+  'wizard-combined': openWizard({
+    currentStep: 'combinedChlorine',
+    settings: { isCombinedChlorineTested: true },
+  }),
+  'wizard-alkalinity': openWizard({ currentStep: 'alkalinity', values: { alkalinity: 12 } }),
+  'wizard-ph': openWizard({ currentStep: 'ph', values: UNBALANCED }),
+  'wizard-calcium-limit': openWizard({ currentStep: 'calcium', values: { calcium: 100 } }),
+  'wizard-cya': openWizard({ currentStep: 'cyanuricAcid', values: { cyanuricAcid: 100 } }),
+  'wizard-bromine-limit': openWizard({
+    currentStep: 'sanitizer',
+    values: { sanitizer: 150 },
+    settings: { sanitizer: 'bromine' },
+  }),
+  'wizard-celsius-limit': openWizard({ values: { temperature: 43 }, settings: { tempUnit: 'C' } }),
+  'wizard-help': openWizard({ currentStep: 'alkalinity' }, 'Help'),
+  'wizard-zero-drops': openWizard({ currentStep: 'alkalinity', values: { alkalinity: 0 } }, 'Next'),
+  'wizard-retest': openRetest('calcium'),
+  'wizard-retest-ph': openRetest('ph'),
+  'wizard-retest-question': openRetest('cyanuricAcid', 'Next'),
+
+  'results-corrosive': openResults({ values: UNBALANCED }),
+  'results-slightly-corrosive': openResults({ settings: { surface: 'basic' } }),
+  'results-balanced': openResults({}),
+  'results-slightly-scaling': openResults({ values: { ph: 7.8 } }),
+  'results-scaling': openResults({
+    values: { ph: 8.2, alkalinity: 20, sanitizer: 24, temperature: 106 },
+  }),
+  'results-off-scale': openResults({ values: { alkalinity: 1 } }),
+  'results-changes': openHistory(
+    [buildTest({ parentSessionId: treatedTest.id }), treatedTest],
+    STATUS_CARD,
+  ),
+  'results-quick-check': openHistory([buildQuickCheck()], STATUS_CARD),
+  'results-correction': openResults({ values: UNBALANCED }, /^Alkalinity/),
+};
