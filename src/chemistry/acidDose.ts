@@ -7,6 +7,8 @@ import { ML_PER_FL_OZ } from './units';
 
 /** The lowest pH that the staged amount of any acid dose may be predicted to leave. */
 export const MIN_PREDICTED_PH = 7.1;
+/** The top of the comparator. A higher entry means only that the true pH is above this. */
+const MAX_COMPARATOR_PH = 8.0;
 const MURIATIC_ACID_CAP_ML_PER_GAL = ML_PER_FL_OZ / 100;
 const DRY_ACID_CAP_TA_PPM = 38;
 
@@ -23,7 +25,8 @@ export function stageAcidDose(
       ? MURIATIC_ACID_CAP_ML_PER_GAL * settings.volume
       : calculateAmountBase(chemical, DRY_ACID_CAP_TA_PPM, settings);
 
-  const maxStagedPpm = calculateAcidDemand(readings, MIN_PREDICTED_PH);
+  const ph = Math.min(readings.ph, MAX_COMPARATOR_PH);
+  const maxStagedPpm = calculateAcidDemand({ ...readings, ph }, MIN_PREDICTED_PH);
   const minPhAmountBase = calculateAmountBase(chemical, maxStagedPpm / STAGED_FRACTION, settings);
 
   const limit: DoseRequest['limit'] =

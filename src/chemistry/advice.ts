@@ -72,13 +72,17 @@ export function collectAdvice(
   doses: PlannedDose[],
 ): Advice[] {
   const targets = TARGETS[settings.sanitizer];
+  const dilutionAdvice = [
+    adviseOnDilution('calcium', readings.chPpm, targets),
+    adviseOnDilution('cyanuricAcid', readings.cyaPpm, targets),
+  ].filter((advice) => advice !== null);
   return [
     adviseOnInconsistency(doses),
     adviseOnSanitizer(readings, targets),
     adviseOnCycleCount(readings, settings),
-    adviseOnDilution('calcium', readings.chPpm, targets),
-    adviseOnDilution('cyanuricAcid', readings.cyaPpm, targets),
-    adviseOnIndex(readings, targets, doses),
+    ...dilutionAdvice,
+    // Dilution moves the index too, so an adjustment to the current water would be stale.
+    dilutionAdvice.length === 0 ? adviseOnIndex(readings, targets, doses) : null,
     adviseOnLowCya(readings, targets),
   ].filter((advice) => advice !== null);
 }

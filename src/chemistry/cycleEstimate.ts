@@ -5,8 +5,8 @@ import type { Settings } from './settings';
 
 export const MIN_REPORTED_CYCLE_COUNT = 4;
 export const MAX_ESTIMATED_CYCLE_COUNT = 30;
-/** The pH that one cycle of aeration is assumed to restore after an acid dose. */
-const PH_AFTER_AERATION = 7.7;
+/** The pH that one cycle of aeration restores, fitted to the closed-loop benchmark's median spa. */
+const PH_AFTER_AERATION = 7.6;
 
 /** Returns the number of cycles until alkalinity reads on target, at most 30. */
 export function estimateAlkalinityCycleCount(readings: Readings, settings: Settings): number {

@@ -1,5 +1,6 @@
 import { isAlkalinityCriticallyLow } from './gates';
-import type { Readings } from './readings';
+import { roundToStep, type Range } from './numbers';
+import { TITRATION_PPM_PER_DROP, type Readings } from './readings';
 import { calculateLsi, getLsiBand } from './saturationIndex';
 import type { Targets } from './targets';
 import { READING_FIELDS } from './testSteps';
@@ -13,31 +14,40 @@ export interface IndexAdjustment {
   change: { parameter: IndexParameter; targetValue: number } | null;
 }
 
+const KIT_RESOLUTION: Record<IndexParameter, number> = {
+  alkalinity: TITRATION_PPM_PER_DROP,
+  ph: 0.1,
+  calcium: TITRATION_PPM_PER_DROP,
+};
+
+function listMultiples({ min, max }: Range, step: number): number[] {
+  const length = Math.round((max - min) / step) + 1;
+  return Array.from({ length }, (_, index) => roundToStep(min + index * step, step));
+}
+
 /**
- * Returns the one reading that brings the index closest to zero when moved to the end of its target
- * range, or null when the index is balanced or undefined.
+ * Returns the one reading, and its value within the target range, that brings the index closest to
+ * zero, or null when the index is balanced or undefined.
  */
 export function findIndexAdjustment(readings: Readings, targets: Targets): IndexAdjustment | null {
   const lsi = calculateLsi(readings);
   if (lsi === null || getLsiBand(lsi) === 'balanced') return null;
 
-  const adjustment: IndexAdjustment = {
-    direction: lsi < 0 ? 'increase' : 'decrease',
-    change: null,
-  };
+  let change: IndexAdjustment['change'] = null;
   let smallestDistance = Math.abs(lsi);
 
   for (const parameter of INDEX_PARAMETERS) {
     const field = READING_FIELDS[parameter];
-    const targetValue = lsi < 0 ? targets[parameter].max : targets[parameter].min;
-    const adjustedReadings = { ...readings, [field]: targetValue };
-    if (readings[field] === null || isAlkalinityCriticallyLow(adjustedReadings)) continue;
+    if (readings[field] === null) continue;
 
-    const distance = Math.abs(calculateLsi(adjustedReadings) ?? Infinity);
-    if (distance < smallestDistance) {
-      smallestDistance = distance;
-      adjustment.change = { parameter, targetValue };
+    for (const targetValue of listMultiples(targets[parameter], KIT_RESOLUTION[parameter])) {
+      const adjustedReadings = { ...readings, [field]: targetValue };
+      const distance = Math.abs(calculateLsi(adjustedReadings) ?? Infinity);
+      if (distance < smallestDistance && !isAlkalinityCriticallyLow(adjustedReadings)) {
+        smallestDistance = distance;
+        change = { parameter, targetValue };
+      }
     }
   }
-  return adjustment;
+  return { direction: lsi < 0 ? 'increase' : 'decrease', change };
 }

@@ -77,7 +77,7 @@ function isAcidPreventedByPh({ reason, limit, displayUnits }: PlannedDose): bool
 
 /** A stall's cause replaces the cycle estimate, which assumes normal progress. */
 function addStallAdvice(plan: DosePlan, previousCycles: TreatmentCycle[]): DosePlan {
-  const cause = diagnoseStall(previousCycles);
+  const cause = diagnoseStall(previousCycles, plan.isAerationOn);
   if (cause === null) return plan;
   const otherAdvice = plan.advice.filter(({ kind }) => kind !== 'many_cycles');
   return { ...plan, advice: [{ kind: 'stalled', cause }, ...otherAdvice] };
