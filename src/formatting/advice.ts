@@ -9,12 +9,12 @@ import type { Message } from './text';
 
 const STALL_MESSAGES: Record<StallCause, Message> = {
   unintended_aeration: {
-    title: "pH isn't coming down",
-    body: 'Your jets probably draw in air, which undoes the acid. Mix on low speed this time.',
+    title: 'Your jets may draw in air',
+    body: 'Air raises pH and undoes the acid, so mix on low speed. If pH stays high, check the volume in Setup.',
   },
   weak_aeration: {
-    title: "pH isn't rising",
-    body: 'The air in your jets is probably weak. Give it several hours with the air on, then re-test.',
+    title: 'Your air may be weak',
+    body: 'pH has been slow to rise. Give it several hours with the air on, then re-test.',
   },
   alkalinity_undershoot: {
     title: 'Alkalinity moved less than it should',
@@ -42,7 +42,7 @@ function formatIndexAdjustment(
   const value = formatReading(change.parameter, change.targetValue, settings.tempUnit);
   return {
     title,
-    body: `Keep ${name} near ${value}, the ${isLow ? 'top' : 'bottom'} of its range.`,
+    body: `Keep ${name} near ${value}, which is still in its range.`,
   };
 }
 

@@ -32,7 +32,6 @@ export function VaultNavigator({ navigation }: ScreenProps<'Vault'>): ReactEleme
         backBehavior="none"
         screenOptions={{
           headerShown: false,
-          animation: 'fade',
           sceneStyle: { backgroundColor: 'transparent' },
         }}
       >
