@@ -5,13 +5,16 @@ import { STAGED_FRACTION, stageDose, type DoseParameter } from '../../chemistry/
 import { MAX_SANITIZER_FOR_PH_TEST_PPM } from '../../chemistry/gates';
 import type { DosePlan } from '../../chemistry/planDoses';
 import { calculateChange, type Chemical } from '../../chemistry/rateTable';
+import { DICHLOR_SWITCH_CYA_PPM } from '../../chemistry/waterLife';
 import type { Dose } from '../../storage/schemas/dose';
 import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
 import { createId, createPlanFields, type RecordIdentity } from '../history/createRecord';
+import { selectNextTimestamp } from '../history/historySelectors';
 import { recordsSaved } from '../history/historySlice';
 import { selectSettings, updateSettings } from '../settingsSlice';
-import { stopJetsTimer } from '../timer/timerThunks';
+import { clearJetsTimer } from '../timer/timerThunks';
 import type { AppThunk, RootState } from '../types';
+import { selectCyaEstimatePpm } from '../water/drainStatus';
 import type { WaterState } from '../water/waterState';
 
 const EMPTY_PLAN: DosePlan = {
@@ -34,12 +37,12 @@ const MAIN_PARAMETERS: Record<Chemical, DoseParameter> = {
   calcium_increaser: 'CH',
 };
 
-function createIdentity(state: RootState, timeMs: number): RecordIdentity {
-  return {
-    id: createId(),
-    createdAt: createTimestamp(timeMs),
-    settingsSnapshot: selectSettings(state),
-  };
+function createIdentity(state: RootState, nowMs: number, ageDays: number = 0): RecordIdentity {
+  const createdAt =
+    ageDays === 0
+      ? selectNextTimestamp(state, nowMs)
+      : createTimestamp(subDays(nowMs, ageDays).getTime());
+  return { id: createId(), createdAt, settingsSnapshot: selectSettings(state) };
 }
 
 export type SoakDoseBlocker = 'no_recent_ph' | 'sanitizer_too_high';
@@ -99,17 +102,19 @@ export function recordBorateLevel(boratePpm: number): AppThunk {
 /** Records a water change and returns its id. One from an earlier day gets no bromide dose. */
 export function recordWaterChange(replacedFraction: number, ageDays: number): AppThunk<string> {
   return (dispatch, getState, { clock }) => {
-    const identity = createIdentity(getState(), subDays(clock.getNowMs(), ageDays).getTime());
+    const identity = createIdentity(getState(), clock.getNowMs(), ageDays);
     const settings = identity.settingsSnapshot;
     const plan = ageDays === 0 ? planWaterChange(replacedFraction, settings) : EMPTY_PLAN;
 
-    if (ageDays === 0) dispatch(stopJetsTimer());
+    if (ageDays === 0) dispatch(clearJetsTimer());
     dispatch(
       recordsSaved([
         { type: 'water_change', ...createPlanFields(identity, plan), replacedFraction },
       ]),
     );
-    if (replacedFraction === 1 && settings.dichlorPhase === 'liquid') {
+    // CYA may have built up again since a fill on an earlier day.
+    const isCyaLow = (selectCyaEstimatePpm(getState()) ?? 0) < DICHLOR_SWITCH_CYA_PPM;
+    if (replacedFraction === 1 && settings.dichlorPhase === 'liquid' && isCyaLow) {
       dispatch(updateSettings({ dichlorPhase: 'dichlor' }));
     }
     return identity.id;

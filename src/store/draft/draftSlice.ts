@@ -45,10 +45,16 @@ const draftSlice = createSlice({
     },
     sampleSizeChanged(draft, action: PayloadAction<Settings['fcSampleMl']>) {
       if (!draft) return;
+      const sizeRatio = action.payload / draft.settingsSnapshot.fcSampleMl;
       draft.settingsSnapshot.fcSampleMl = action.payload;
-      // A prefilled count belongs to the previous sample size.
+      // A prefilled count is rescaled, so that it still stands for the previous reading.
       for (const step of ['sanitizer', 'combinedChlorine'] as const) {
-        if (!draft.confirmedSteps.includes(step)) draft.values[step] = 0;
+        if (!draft.confirmedSteps.includes(step))
+          draft.values[step] = snapStepValue(
+            step,
+            draft.values[step] * sizeRatio,
+            draft.settingsSnapshot,
+          );
       }
     },
     /** The payload is the time at which the owner confirmed that the readings are current. */

@@ -1,6 +1,9 @@
+import { planQuickCheck } from '../../chemistry/carePlans';
+import { planDoses } from '../../chemistry/planDoses';
 import { isDoseApplied } from '../../storage/appliedAmount';
 import type { Dose } from '../../storage/schemas/dose';
 import type { MeasurementRecord } from '../../storage/schemas/records';
+import { createDose } from '../history/createRecord';
 import { isReadingAffected } from './affectedSteps';
 
 /**
@@ -14,7 +17,8 @@ export function mergeCorrection(
   const appliedDoses = original.doses.filter(isDoseApplied);
   const recalculatedDoses = corrected.doses
     .filter((dose) => !appliedDoses.some((appliedDose) => isSameCorrection(appliedDose, dose)))
-    .map((dose) => (isReadingAffected(dose, appliedDoses) ? deferUntilRetest(dose) : dose));
+    .map((dose) => (isReadingAffected(dose, appliedDoses) ? deferUntilRetest(dose) : dose))
+    .map((dose) => restoreChoices(dose, original.doses));
 
   return {
     ...corrected,
@@ -22,6 +26,28 @@ export function mergeCorrection(
     aerationStartedAt: original.aerationStartedAt,
     doses: [...appliedDoses, ...recalculatedDoses].map((dose, order) => ({ ...dose, order })),
   };
+}
+
+/** Plans the doses of `record` that are not applied again, from its current readings. */
+export function recalculateDoses(record: MeasurementRecord): MeasurementRecord {
+  const { id, settingsSnapshot } = record;
+  const plan =
+    record.type === 'test'
+      ? planDoses(record, settingsSnapshot)
+      : planQuickCheck(record, settingsSnapshot);
+  const doses = plan.doses.map((dose, order) => createDose(dose, id, order));
+  return mergeCorrection(record, { ...record, doses });
+}
+
+/** A dose whose amount and gate are unchanged stays skipped or unavailable. */
+function restoreChoices(dose: Dose, originalDoses: Dose[]): Dose {
+  const original = originalDoses.find((originalDose) => isSameCorrection(originalDose, dose));
+  const isUnchanged =
+    original?.stagedAmountBase === dose.stagedAmountBase &&
+    original.reason === dose.reason &&
+    original.isRequired === dose.isRequired;
+  if (!isUnchanged) return dose;
+  return { ...dose, status: original.status, isUnavailable: original.isUnavailable };
 }
 
 function isSameCorrection(first: Dose, second: Dose): boolean {

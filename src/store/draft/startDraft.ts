@@ -4,7 +4,7 @@ import { createTimestamp } from '../../storage/timestamps';
 import { createId } from '../history/createRecord';
 import { selectLatestTest, selectTest } from '../history/historySelectors';
 import { selectSettings } from '../settingsSlice';
-import { stopJetsTimer } from '../timer/timerThunks';
+import { clearJetsTimer } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
 import { selectWaterState } from '../water/waterState';
 import { draftStarted } from './draftSlice';
@@ -19,7 +19,7 @@ export function startTest(type: TestType, parentId: string | null = null): AppTh
     const { fcSampleMl } = parent?.settingsSnapshot ?? settings;
     const lastTempF = selectLatestTest(state)?.tempF ?? DEFAULT_TEMP_F;
 
-    dispatch(stopJetsTimer());
+    dispatch(clearJetsTimer());
     dispatch(
       draftStarted({
         id: createId(),

@@ -4,12 +4,12 @@ import { isMeasurementRecord, type MeasurementRecord } from '../../storage/schem
 import { createTimestamp } from '../../storage/timestamps';
 import { hasExpired } from '../history/expiry';
 import {
+  selectNextTimestamp,
   selectRecord,
   selectRecords,
-  selectTest,
   selectTestChain,
 } from '../history/historySelectors';
-import { updateRecord } from '../history/historyThunks';
+import { updateRecord } from '../history/updateRecord';
 import { selectLastAppliedDose } from '../plan/planSelectors';
 import { selectSettings, updateSettings } from '../settingsSlice';
 import type { AppThunk, RootState } from '../types';
@@ -28,14 +28,17 @@ function isDraftStale(state: RootState, draft: Draft, nowMs: number): boolean {
     selectRecords(state)[0]?.createdAt,
     selectLastAppliedDose(state)?.appliedAt,
   ];
-  const hasLaterEvent = eventTimestamps.some((timestamp) => (timestamp ?? '') > draft.createdAt);
+  // An event dated in the future is ignored, since no renewal of `draft` could postdate it.
+  const hasLaterEvent = eventTimestamps.some(
+    (timestamp) => timestamp && timestamp > draft.createdAt && timestamp <= createTimestamp(nowMs),
+  );
   return !draft.isCorrection && (hasExpired(draft, nowMs) || hasLaterEvent);
 }
 
 function createRecordFromDraft(state: RootState, draft: Draft, nowMs: number): MeasurementRecord {
   const original = draft.isCorrection ? selectRecord(state, draft.id) : undefined;
   const record = createMeasurementRecord(draft, {
-    createdAt: original?.createdAt ?? createTimestamp(nowMs),
+    createdAt: original?.createdAt ?? selectNextTimestamp(state, nowMs),
     boratePpm: selectWaterState(state).boratePpm,
     parentChain: selectTestChain(state, draft.parentSessionId),
   });
@@ -54,7 +57,7 @@ export function submitDraft(): AppThunk<SubmitProblem | null> {
       return { kind: 'stale_draft', step: FIRST_STEPS[draft.type] };
 
     const record = createRecordFromDraft(state, draft, nowMs);
-    const problem = findUnconfirmedReading(draft, record, selectTest(state, draft.parentSessionId));
+    const problem = findUnconfirmedReading(state, draft, record);
     if (problem) return problem;
 
     dispatch(updateRecord(record));

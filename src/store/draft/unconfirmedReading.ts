@@ -1,14 +1,17 @@
+import { getBathingStatus } from '../../chemistry/bathing';
 import { isDosePending, type PlannedDose } from '../../chemistry/dose';
 import { isAcid } from '../../chemistry/rateTable';
 import { isShockRequired } from '../../chemistry/sanitizerDose';
-import { getTestSteps, type TestStep } from '../../chemistry/testSteps';
+import { getTestSteps, READING_FIELDS, type TestStep } from '../../chemistry/testSteps';
 import type { Draft } from '../../storage/schemas/draft';
-import type { MeasurementRecord, TestRecord } from '../../storage/schemas/records';
+import type { MeasurementRecord } from '../../storage/schemas/records';
 import { parseTimestamp } from '../../storage/timestamps';
 import { hasExpired } from '../history/expiry';
+import { selectRecords, selectTest, selectTestChain } from '../history/historySelectors';
+import type { RootState } from '../types';
 import { getAffectedSteps } from './affectedSteps';
 
-/** A prefilled value that must be confirmed before a plan relies on it. */
+/** A prefilled value that must be confirmed before a dose or the bathing verdict relies on it. */
 export interface UnconfirmedReading {
   kind: 'repeated_dose' | 'expired_prefill' | 'default_ph';
   step: TestStep;
@@ -28,26 +31,50 @@ function getInputSteps(dose: PlannedDose, record: MeasurementRecord): TestStep[]
   }
 }
 
-/** Returns the first such value of `draft`, whose plan would be `record`. */
+/** Returns the steps whose values in the test `parentId` predate a dose that changes them. */
+function selectTreatedSteps(state: RootState, parentId: string | null): TestStep[] {
+  const parent = selectTest(state, parentId);
+  if (!parent) return [];
+
+  const records = selectRecords(state);
+  const laterDoses = records.slice(0, records.indexOf(parent)).flatMap(({ doses }) => doses);
+  // An untouched value passes from each re-test to the next, so its dose may be an ancestor's.
+  const chainSteps = selectTestChain(state, parentId).flatMap((test) =>
+    getAffectedSteps(test.doses).filter(
+      (step) => test[READING_FIELDS[step]] === parent[READING_FIELDS[step]],
+    ),
+  );
+  return [...chainSteps, ...getAffectedSteps(laterDoses)];
+}
+
+/** Prefilled values are valid only while their test is the newest record and has not expired. */
+function hasPrefillExpired(state: RootState, parentId: string | null, nowMs: number): boolean {
+  if (parentId === null) return false;
+  const [newestRecord] = selectRecords(state);
+  return newestRecord?.id !== parentId || hasExpired(newestRecord, nowMs);
+}
+
+/** Returns the first `UnconfirmedReading` of `draft`, which would be saved as `record`. */
 export function findUnconfirmedReading(
-  draft: Draft,
+  state: RootState,
+  { type, settingsSnapshot: settings, confirmedSteps, parentSessionId }: Draft,
   record: MeasurementRecord,
-  parent: TestRecord | undefined,
 ): UnconfirmedReading | null {
   const pendingDoses = record.doses.filter(isDosePending);
   const inputSteps = pendingDoses.flatMap((dose) => getInputSteps(dose, record));
-  const affectedSteps = getAffectedSteps(parent?.doses ?? []);
   const hasAcid = pendingDoses.some(({ chemical }) => isAcid(chemical));
-  const isParentExpired =
-    parent !== undefined && hasExpired(parent, parseTimestamp(record.createdAt));
+  const { isSafe } = getBathingStatus(record, settings.sanitizer);
+  const treatedSteps = selectTreatedSteps(state, parentSessionId);
+  const isExpired = hasPrefillExpired(state, parentSessionId, parseTimestamp(record.createdAt));
 
-  for (const step of getTestSteps(draft.type, draft.settingsSnapshot)) {
-    if (draft.confirmedSteps.includes(step)) continue;
+  for (const step of getTestSteps(type, settings)) {
+    if (confirmedSteps.includes(step)) continue;
+    const decidesDose = inputSteps.includes(step);
     const decidesVerdict = step === 'sanitizer' || step === 'ph';
 
-    if (inputSteps.includes(step) && affectedSteps.includes(step))
+    if (treatedSteps.includes(step) && (decidesDose || (decidesVerdict && isSafe)))
       return { kind: 'repeated_dose', step };
-    if (isParentExpired && decidesVerdict) return { kind: 'expired_prefill', step };
+    if (isExpired && (decidesDose || decidesVerdict)) return { kind: 'expired_prefill', step };
     if (step === 'ph' && hasAcid) return { kind: 'default_ph', step };
   }
   return null;

@@ -6,11 +6,23 @@ import {
   type PlanRecord,
   type TestRecord,
 } from '../../storage/schemas/records';
+import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
 import type { RootState } from '../types';
+import { hasExpired } from './expiry';
 
 /** Newest first. */
 export function selectRecords(state: RootState): HistoryRecord[] {
   return state.records;
+}
+
+/**
+ * Returns the `createdAt` of a record made at `nowMs`. After the clock is set back, a new record
+ * must still supersede one whose plan and verdict have not expired.
+ */
+export function selectNextTimestamp(state: RootState, nowMs: number): string {
+  const [newestRecord] = selectRecords(state);
+  if (!newestRecord || hasExpired(newestRecord, nowMs)) return createTimestamp(nowMs);
+  return createTimestamp(Math.max(nowMs, parseTimestamp(newestRecord.createdAt)));
 }
 
 /** The input selector for selectors that take a record id as their second argument. */

@@ -1,16 +1,9 @@
-import type { HistoryRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
-import { stopJetsTimer } from '../timer/timerThunks';
+import { clearJetsTimer } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
 import { selectRecord, selectRetests, selectTest } from './historySelectors';
-import { recordsDeleted, recordsSaved } from './historySlice';
-
-/** Saves a changed record with a new `updatedAt`. */
-export function updateRecord(record: HistoryRecord): AppThunk {
-  return (dispatch, _getState, { clock }) => {
-    dispatch(recordsSaved([{ ...record, updatedAt: createTimestamp(clock.getNowMs()) }]));
-  };
-}
+import { recordsDeleted } from './historySlice';
+import { updateRecord } from './updateRecord';
 
 /** Deletes a record and stops its timer. Re-tests that are kept link to the record's own parent. */
 export function deleteRecord(recordId: string, options: { includesRetests: boolean }): AppThunk {
@@ -25,7 +18,7 @@ export function deleteRecord(recordId: string, options: { includesRetests: boole
       .filter((retest) => retest.parentSessionId === recordId && !ids.includes(retest.id))
       .map((retest) => ({ ...retest, parentSessionId, updatedAt }));
 
-    if (state.timer && ids.includes(state.timer.sessionId)) dispatch(stopJetsTimer());
+    if (state.timer && ids.includes(state.timer.sessionId)) dispatch(clearJetsTimer());
     dispatch(recordsDeleted({ ids, relinkedRecords }));
   };
 }

@@ -1,11 +1,13 @@
 import { isDosePending } from '../../chemistry/dose';
 import { isDoseApplied } from '../../storage/appliedAmount';
 import type { Dose } from '../../storage/schemas/dose';
+import { isMeasurementRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
+import { recalculateDoses } from '../draft/mergeCorrection';
 import { hasExpired } from '../history/expiry';
 import { selectPlanRecord } from '../history/historySelectors';
-import { updateRecord } from '../history/historyThunks';
-import { rewindJetsTimer, startJetsTimer } from '../timer/timerThunks';
+import { updateRecord } from '../history/updateRecord';
+import { rewindJetsTimer, startJetsTimer, syncTimerNotification } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
 
 function updateDoses(recordId: string, updateOneDose: (dose: Dose) => Dose): AppThunk {
@@ -35,22 +37,36 @@ function isSameOrDependent(dose: Dose, target: Dose): boolean {
 }
 
 export function skipDose(target: Dose): AppThunk {
-  return updateDoses(target.sessionId, (dose) =>
-    isSameOrDependent(dose, target) && !dose.isRequired ? { ...dose, status: 'skipped' } : dose,
-  );
-}
-
-/** Reverts an applied or skipped dose to recommended. */
-export function undoDose(target: Dose): AppThunk {
   return (dispatch) => {
     dispatch(
       updateDoses(target.sessionId, (dose) =>
-        isSameOrDependent(dose, target)
-          ? { ...dose, status: 'recommended', appliedAt: null, correctedAmountBase: null }
-          : dose,
+        isSameOrDependent(dose, target) && !dose.isRequired ? { ...dose, status: 'skipped' } : dose,
       ),
     );
-    if (isDoseApplied(target)) dispatch(rewindJetsTimer(target.sessionId));
+    // The text of the notification depends on the pending doses.
+    void dispatch(syncTimerNotification());
+  };
+}
+
+/**
+ * Reverts an applied or skipped dose. It is then planned again, because the readings may have been
+ * corrected since it was applied.
+ */
+export function undoDose(target: Dose): AppThunk {
+  return (dispatch, getState) => {
+    const record = selectPlanRecord(getState(), target.sessionId);
+    if (!record) return;
+
+    const doses = record.doses.map((dose): Dose =>
+      isSameOrDependent(dose, target)
+        ? { ...dose, status: 'recommended', appliedAt: null, correctedAmountBase: null }
+        : dose,
+    );
+    const reverted = { ...record, doses };
+    dispatch(updateRecord(isMeasurementRecord(reverted) ? recalculateDoses(reverted) : reverted));
+
+    if (isDoseApplied(target)) dispatch(rewindJetsTimer(record.id));
+    else void dispatch(syncTimerNotification());
   };
 }
 

@@ -3,6 +3,7 @@ import { formatTimerNotification } from '../../formatting/jets';
 import type { NotificationScheduler, ScheduledNotification } from '../../services/types';
 import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
 import { selectPlanRecord } from '../history/historySelectors';
+import { updateRecord } from '../history/updateRecord';
 import { saveState } from '../persistence';
 import type { AppThunk } from '../types';
 import { timerNotificationSynced, type NotificationOutcome } from '../notificationStatusSlice';
@@ -16,6 +17,8 @@ export function startJetsTimer(sessionId: string, startedAtMs: number): AppThunk
     dispatch(timerSet({ sessionId, endsAt: createTimestamp(startedAtMs + JETS_DURATION_MS) }));
     await dispatch(saveState());
     try {
+      // If scheduling fails, the notification of a previous timer would announce the end too early.
+      await notifications.cancelTimerNotification();
       if (!getState().preferences.hasSeenNotificationPrompt)
         await notifications.requestPermission();
       await dispatch(syncTimerNotification());
@@ -25,11 +28,25 @@ export function startJetsTimer(sessionId: string, startedAtMs: number): AppThunk
   };
 }
 
-export function stopJetsTimer(): AppThunk {
+export function clearJetsTimer(): AppThunk {
   return (dispatch, getState) => {
     if (getState().timer === null) return;
     dispatch(timerCleared());
     void dispatch(syncTimerNotification());
+  };
+}
+
+/** Clears the timer at the owner's request. An unfinished aeration step becomes pending again. */
+export function stopJetsTimer(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const { timer } = getState();
+    if (timer === null) return;
+    dispatch(clearJetsTimer());
+
+    const record = selectPlanRecord(getState(), timer.sessionId);
+    if (record?.aerationStartedAt && clock.getNowMs() < parseTimestamp(timer.endsAt)) {
+      dispatch(updateRecord({ ...record, aerationStartedAt: null }));
+    }
   };
 }
 
@@ -42,7 +59,7 @@ export function rewindJetsTimer(recordId: string): AppThunk {
     const startTimesMs = [record.aerationStartedAt, ...record.doses.map((dose) => dose.appliedAt)]
       .filter((timestamp) => timestamp !== null)
       .map(parseTimestamp);
-    dispatch(stopJetsTimer());
+    dispatch(clearJetsTimer());
     if (startTimesMs.length > 0) void dispatch(startJetsTimer(recordId, Math.max(...startTimesMs)));
   };
 }
