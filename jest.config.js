@@ -19,8 +19,6 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-    resolver: 'react-native-reanimated/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
     testMatch: ['**/*.test.tsx'],
   };
