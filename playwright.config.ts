@@ -21,6 +21,14 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screens', testDir: 'e2e', testMatch: 'screenChecks.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/ui',
+      testMatch: '*.benchmark.ts',
+      timeout: 0,
+      use: { contextOptions: {}, actionTimeout: 120_000 },
+    },
     {
       name: 'screenshots',
       testDir: 'e2e',

@@ -90,32 +90,42 @@ function createTests(testCount: number, intervalMs: number, nowMs: number): Plan
   return tests;
 }
 
-function createThreeMonths(nowMs: number): PlanRecord[] {
-  const getTimeMs = (ageDays: number): number =>
-    nowMs - ageDays * millisecondsInDay + millisecondsInHour;
-  const load = { batherCount: 3, durationMinutes: 25 };
-  const careRecords = [5, 12, 19, 26, 33, 47, 61, 75].flatMap((ageDays): PlanRecord[] => [
-    createMeasurement('quick_check', getTimeMs(ageDays) - millisecondsInHour, {
-      sanitizer: 7,
-      ph: 7.6,
-    }),
+const SOAK_LOAD = { batherCount: 3, durationMinutes: 25 };
+
+function createCheckAndSoak(timeMs: number): PlanRecord[] {
+  const identity = createIdentity('soak', timeMs + millisecondsInHour);
+  return [
+    createMeasurement('quick_check', timeMs, { sanitizer: 7, ph: 7.6 }),
     {
       type: 'soak',
-      ...createPlanFields(
-        createIdentity('soak', getTimeMs(ageDays)),
-        planSoak(load, 7.6, SETTINGS),
-      ),
-      ...load,
+      ...createPlanFields(identity, planSoak(SOAK_LOAD, 7.6, SETTINGS)),
+      ...SOAK_LOAD,
     },
-  ]);
-  const fill: PlanRecord = {
-    type: 'water_change',
-    ...createPlanFields(createIdentity('fill', getTimeMs(34)), planWaterChange(1, SETTINGS)),
-    replacedFraction: 1,
-  };
-  return [...createTests(30, 4 * millisecondsInDay, nowMs), ...careRecords, fill].sort(
-    (first, second) => second.createdAt.localeCompare(first.createdAt),
-  );
+  ];
+}
+
+function createFreshFill(timeMs: number): PlanRecord {
+  const fields = createPlanFields(createIdentity('fill', timeMs), planWaterChange(1, SETTINGS));
+  return { type: 'water_change', ...fields, replacedFraction: 1 };
+}
+
+/** Returns a full test every three days, a soak every `soakIntervalDays`, and a fill every 90. */
+function createMixedHistory(
+  dayCount: number,
+  soakIntervalDays: number,
+  nowMs: number,
+): PlanRecord[] {
+  const listTimesMs = (firstAgeDays: number, intervalDays: number): number[] =>
+    Array.from(
+      { length: dayCount / intervalDays },
+      (_, index) => nowMs - (firstAgeDays + index * intervalDays) * millisecondsInDay,
+    );
+
+  return [
+    ...createTests(dayCount / 3, 4 * millisecondsInDay, nowMs),
+    ...listTimesMs(5, soakIntervalDays).flatMap(createCheckAndSoak),
+    ...listTimesMs(34, 90).map(createFreshFill),
+  ].sort((first, second) => second.createdAt.localeCompare(first.createdAt));
 }
 
 /** 5,000 tests at this interval span ten years. */
@@ -123,7 +133,8 @@ const DAILY_INTERVAL_MS = 22 * millisecondsInHour;
 
 const SAMPLES: Record<string, (nowMs: number) => PlanRecord[]> = {
   'new-owner': () => [],
-  'three-months': createThreeMonths,
+  'three-months': (nowMs) => createMixedHistory(90, 7, nowMs),
+  'ten-years': (nowMs) => createMixedHistory(3650, 2, nowMs),
   '10-tests': (nowMs) => createTests(10, DAILY_INTERVAL_MS, nowMs),
   '500-tests': (nowMs) => createTests(500, DAILY_INTERVAL_MS, nowMs),
   '5000-tests': (nowMs) => createTests(5000, DAILY_INTERVAL_MS, nowMs),

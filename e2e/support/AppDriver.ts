@@ -1,5 +1,5 @@
 import { expect, test as baseTest, type Locator, type Page } from '@playwright/test';
-import { buildPersistedData, NOW_MS } from '../../test/builders';
+import { buildPersistedData, MINUTE_MS, NOW_MS } from '../../test/builders';
 import { createFakeStorage, seedStorage } from '../../test/fakes/fakeStorage';
 
 /** Longer than the double-tap interval. */
@@ -71,6 +71,11 @@ export class AppDriver {
   async advanceTime(durationMs: number) {
     this.nowMs += durationMs;
     await this.page.clock.setFixedTime(this.nowMs);
+  }
+
+  async finishTimer() {
+    await this.advanceTime(45 * MINUTE_MS);
+    await this.expectText('0:00');
   }
 
   async tapLocator(locator: Locator) {

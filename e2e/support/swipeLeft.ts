@@ -1,5 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 
+const REST_DURATION_MS = 200;
 const STEP_COUNT = 8;
 const STEP_DISTANCE_PX = 18;
 
@@ -16,6 +17,8 @@ export async function swipeLeft(row: Locator) {
       touchPoints,
     });
   }
+  // A release in motion is a fling, after which Chromium suppresses the next tap.
+  await row.page().waitForTimeout(REST_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect.poll(async () => (await row.boundingBox())?.x).toBeLessThan(box.x - 90);
 }

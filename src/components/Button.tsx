@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
 import { radii, spacing, targetSizes } from '../theme/layout';
 import { AppText } from './AppText';
@@ -26,7 +26,8 @@ interface Props {
   isDisabled?: boolean;
   /** The button's share of the width of a `Row`. */
   flex?: number;
-  accessibilityHint?: string;
+  /** A second line, such as what a disabled button waits for. */
+  hint?: string;
 }
 
 export function Button({
@@ -36,7 +37,7 @@ export function Button({
   icon,
   isDisabled,
   flex,
-  accessibilityHint,
+  hint,
 }: Props): ReactElement {
   const { backgroundColor } = VARIANTS[variant];
   const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
@@ -44,18 +45,26 @@ export function Button({
     <Touchable
       onPress={onPress}
       disabled={isDisabled}
-      accessibilityHint={accessibilityHint}
+      aria-label={label}
+      accessibilityHint={hint}
       style={[styles.button, { backgroundColor, flex }, isDisabled && styles.disabled]}
     >
       {icon && <Icon name={icon} color={color} size={22} />}
-      <AppText
-        variant={variant === 'text' ? 'bodyStrong' : 'button'}
-        color={color}
-        isCentered
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      >
-        {label}
-      </AppText>
+      <View style={styles.text}>
+        <AppText
+          variant={variant === 'text' ? 'bodyStrong' : 'button'}
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {label}
+        </AppText>
+        {hint !== undefined && (
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            {hint}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -70,5 +79,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.button,
   },
+  text: { flexShrink: 1 },
   disabled: { backgroundColor: 'transparent', borderWidth: 1, borderColor: colors.border },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DoseOutcome, DoseOutcomeKind } from '../formatting/doses';
 import type { ColorName } from '../theme/colors';
+import { useIsCompact } from '../theme/layout';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
@@ -18,12 +19,13 @@ interface Props {
 
 /** The top row of a dose card. */
 export function DoseHeader({ marker, title, detail, badge }: Props): ReactElement {
+  const isNarrow = useIsCompact() && Boolean(badge);
   return (
     <Row>
-      <IconTile>{marker}</IconTile>
+      {!isNarrow && <IconTile>{marker}</IconTile>}
       <View style={styles.text}>
         <Row isSpread gap="sm">
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant={isNarrow ? 'bodyStrong' : 'button'}>
             {title}
           </AppText>
           {badge}

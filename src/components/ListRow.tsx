@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { spacing } from '../theme/layout';
+import { spacing, useIsCompact } from '../theme/layout';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -26,6 +26,7 @@ export function ListRow({
   isHighlighted,
   onPress,
 }: Props): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Touchable
       onPress={onPress}
@@ -38,12 +39,12 @@ export function ListRow({
         <AppText variant="button">{title}</AppText>
         <AppText variant="caption">{subtitle}</AppText>
       </View>
-      <Icon name="forward" color="textSecondary" size={20} />
+      {!isCompact && <Icon name="forward" color="textSecondary" size={20} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 76, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 76, padding: spacing.md },
   text: { flex: 1 },
 });

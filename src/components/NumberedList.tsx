@@ -5,10 +5,17 @@ import { radii, spacing } from '../theme/layout';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
+interface Props {
+  items: string[];
+  /** For reading at arm's length. */
+  isLarge?: boolean;
+}
+
 /** Numbered instructions. Text between asterisks is bold. */
-export function NumberedList({ items }: { items: string[] }): ReactElement {
+export function NumberedList({ items, isLarge }: Props): ReactElement {
+  const textStyle = isLarge && styles.largeText;
   return (
-    <View style={styles.list}>
+    <View style={{ gap: isLarge ? spacing.md : spacing.sm }}>
       {items.map((item, itemIndex) => (
         <Row key={item} accessible style={styles.item}>
           <View style={styles.number}>
@@ -16,12 +23,12 @@ export function NumberedList({ items }: { items: string[] }): ReactElement {
               {itemIndex + 1}
             </AppText>
           </View>
-          <AppText>
+          <AppText style={textStyle}>
             {item.split('*').map((part, partIndex) =>
               partIndex % 2 === 0 ? (
                 part
               ) : (
-                <AppText key={partIndex} variant="bodyStrong">
+                <AppText key={partIndex} variant="bodyStrong" style={textStyle}>
                   {part}
                 </AppText>
               ),
@@ -34,7 +41,7 @@ export function NumberedList({ items }: { items: string[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
+  largeText: { fontSize: 19 },
   item: { alignItems: 'flex-start' },
   number: {
     minWidth: 24,

@@ -9,7 +9,7 @@ interface Props {
   header?: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
-  /** For content that scrolls itself and pads its own bottom edge, such as a tab navigator. */
+  /** For content that sets its own width and scrolls itself, such as a virtualized list. */
   hasOwnLayout?: boolean;
   scrollRef?: Ref<ScrollViewInstance>;
   children: ReactNode;

@@ -5,8 +5,12 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
+/** The header does not scroll, so its text scales less than the content's. */
+const MAX_TEXT_SCALE = 1.3;
+
 interface Props {
   title: string;
+  subtitle?: string;
   onBack: () => void;
   /** Shows a close icon with this label instead of the back arrow. */
   closeLabel?: string;
@@ -14,7 +18,7 @@ interface Props {
   action?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, closeLabel, action }: Props): ReactElement {
+export function ScreenHeader({ title, subtitle, onBack, closeLabel, action }: Props): ReactElement {
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton
@@ -22,9 +26,21 @@ export function ScreenHeader({ title, onBack, closeLabel, action }: Props): Reac
         label={closeLabel ?? 'Back'}
         onPress={onBack}
       />
-      <AppText role="heading" variant="bodyStrong" isCentered style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          isCentered
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       <View style={styles.action}>{action}</View>
     </Row>
   );

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, sampleColors } from '../theme/colors';
+
+export const TUBE_ASPECT_RATIO = 0.6;
 
 export type SampleColorName = keyof typeof sampleColors;
 
 interface Props {
   color: SampleColorName;
-  height: number;
+  height: DimensionValue;
   /** Draws the black dot of the cyanuric acid tube. */
   hasDot?: boolean;
 }
@@ -19,8 +21,8 @@ export function TestTube({ color, height, hasDot }: Props): ReactElement {
     strokeLinecap: 'round',
   } as const;
   return (
-    <View aria-hidden>
-      <Svg width={height * 0.6} height={height} viewBox="0 0 60 100">
+    <View aria-hidden style={{ height, aspectRatio: TUBE_ASPECT_RATIO }}>
+      <Svg width="100%" height="100%" viewBox="0 0 60 100">
         <Path
           d="M12 39c6-4 12 2 18 0s12-4 18-1v41a14 14 0 0 1-14 14h-8a14 14 0 0 1-14-14z"
           fill={sampleColors[color]}

@@ -25,19 +25,20 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 export function VaultNavigator({ navigation }: ScreenProps<'Vault'>): ReactElement {
+  const header = <ScreenHeader title="Vault" onBack={navigation.goBack} />;
   return (
-    <Screen hasOwnLayout header={<ScreenHeader title="Vault" onBack={navigation.goBack} />}>
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        backBehavior="none"
-        screenOptions={{
-          headerShown: false,
-          sceneStyle: { backgroundColor: 'transparent' },
-        }}
-      >
-        <Tabs.Screen name="History" component={HistoryScreen} />
-        <Tabs.Screen name="Trends" component={TrendsScreen} />
-      </Tabs.Navigator>
-    </Screen>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      backBehavior="none"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <Screen hasOwnLayout header={header}>
+          {children}
+        </Screen>
+      )}
+    >
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Trends" component={TrendsScreen} />
+    </Tabs.Navigator>
   );
 }

@@ -22,3 +22,9 @@ export function useIsCompact(): boolean {
   const { width, height, fontScale } = useWindowDimensions();
   return width / fontScale < COMPACT_WINDOW.width || height < COMPACT_WINDOW.height;
 }
+
+/** Returns the width inside the margins of `contentColumn`. */
+export function useContentWidth(): number {
+  const { width } = useWindowDimensions();
+  return Math.min(width, contentColumn.maxWidth) - 2 * contentColumn.paddingHorizontal;
+}

@@ -14,7 +14,7 @@ import { selectSettings } from '../../store/settingsSlice';
 
 const PURPOSES: Record<Chemical, string> = {
   liquid_chlorine: 'Or plain household bleach',
-  dichlor: 'Chlorine granules with stabilizer',
+  dichlor: 'Stabilized chlorine',
   cal_hypo: 'Calcium hypochlorite shock',
   granular_bromine: 'Raises bromine',
   sodium_bromide: 'Builds the bromide reserve',

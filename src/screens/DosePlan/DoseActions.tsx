@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
@@ -8,7 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { Dose } from '../../storage/schemas/dose';
 import { useAppDispatch } from '../../store/hooks';
 import { applyDose, setDoseUnavailable, skipDose } from '../../store/plan/planThunks';
-import { useIsCompact } from '../../theme/layout';
+import { spacing, useIsCompact } from '../../theme/layout';
 
 /** `waiting` is first in the queue, but inside the interval that follows another dose. */
 export type DosePhase = 'active' | 'waiting' | 'queued';
@@ -35,7 +35,7 @@ export function DoseActions({ dose, phase }: { dose: Dose; phase: DosePhase }): 
           body="Plain baking soda from the grocery store works. Add it as soon as you can."
         />
       )}
-      <View>
+      <View style={(phase === 'waiting' || dose.isRequired) && styles.withTextButton}>
         <Row gap="sm">
           {!dose.isRequired && (
             <Button
@@ -68,3 +68,8 @@ export function DoseActions({ dose, phase }: { dose: Dose; phase: DosePhase }): 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A text button's own padding stands in for the card's.
+  withTextButton: { marginBottom: -spacing.md },
+});

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getFullDisplayUnits } from '../../chemistry/dose';
 import { isAcid } from '../../chemistry/rateTable';
 import { AppText } from '../../components/AppText';
@@ -23,6 +24,7 @@ import type { Dose } from '../../storage/schemas/dose';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { useDoseAvailability } from '../../store/plan/useDoseAvailability';
 import type { ColorName } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
 import { AmountPanel } from './AmountPanel';
 import { DoseActions, type DosePhase } from './DoseActions';
 import { MeasureIllustration } from './MeasureIllustration';
@@ -81,17 +83,16 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
         illustration={<MeasureIllustration units={dose.displayUnits} volumeUnit={volumeUnit} />}
         isMuted={!isActive}
       />
-      <Row isSpread>
-        <AppText variant="caption">
-          Full {formatDualAmount(getFullDisplayUnits(dose), volumeUnit)}
-        </AppText>
-        <AppText variant="caption">{formatExpectedReading(dose)}</AppText>
-      </Row>
-      {limitText !== null && (
-        <IconLine icon="info" color="textSecondary">
-          {limitText}
-        </IconLine>
-      )}
+      <View style={styles.figures}>
+        <Row isSpread>
+          <AppText variant="caption">
+            Full {formatDualAmount(getFullDisplayUnits(dose), volumeUnit)}
+          </AppText>
+          <AppText variant="caption">{formatExpectedReading(dose)}</AppText>
+        </Row>
+        <AppText variant="caption">{formatAssumptions(dose, record)}</AppText>
+        {limitText !== null && <AppText variant="caption">{limitText}</AppText>}
+      </View>
       {isActive && (
         <>
           <AppText>{HANDLING_INSTRUCTIONS[dose.chemical]}</AppText>
@@ -100,7 +101,6 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
           </IconLine>
         </>
       )}
-      <AppText variant="caption">{formatAssumptions(dose, record)}</AppText>
       <DoseActions dose={dose} phase={phase} />
     </Card>
   );
@@ -136,3 +136,7 @@ function IconLine({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { gap: spacing.xs },
+});

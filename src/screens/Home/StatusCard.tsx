@@ -45,7 +45,9 @@ function FirstTestCard(): ReactElement {
           </Row>
         </>
       }
-      title={hasImportedTests ? 'Your log is in the Vault' : 'No tests yet – start your first test'}
+      title={
+        hasImportedTests ? 'Your log is in the Vault' : 'No tests yet –\nstart your first test'
+      }
       body="Bring your drop-count kit to the tub. We'll take it one step at a time."
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { JETS_DURATION_MS } from '../../chemistry/dose';
 import { AppText } from '../../components/AppText';
@@ -7,9 +7,10 @@ import { formatCountdown, formatTime, getRemainingSeconds } from '../../formatti
 import { formatCount } from '../../formatting/numbers';
 import { useClockSelector } from '../../services/clockHooks';
 import { colors } from '../../theme/colors';
-import { radii, spacing, useIsCompact } from '../../theme/layout';
+import { radii, spacing, useContentWidth, useIsCompact } from '../../theme/layout';
 
 const RING_WIDTH = 12;
+const WINDOW_HEIGHT_FRACTION = 0.36;
 
 interface Props {
   endsAtMs: number;
@@ -21,11 +22,13 @@ interface Props {
 
 export function TimerDial({ endsAtMs, endLabel, children }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const contentWidth = useContentWidth();
+  const windowHeight = useWindowDimensions().height;
   const remainingSeconds = useClockSelector((nowMs) => getRemainingSeconds(endsAtMs, nowMs));
   const hasEnded = remainingSeconds === 0;
   const caption = `${hasEnded ? 'Ended at' : endLabel} ${formatTime(endsAtMs)}`;
 
-  const size = isCompact ? 208 : 288;
+  const size = Math.min(contentWidth, Math.round(windowHeight * WINDOW_HEIGHT_FRACTION));
   const radius = (size - RING_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const arcFraction = hasEnded ? 1 : (remainingSeconds * 1000) / JETS_DURATION_MS;

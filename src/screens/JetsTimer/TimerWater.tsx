@@ -15,7 +15,8 @@ import { radii } from '../../theme/layout';
 
 const CYCLE_DURATION_MS = 6000;
 const WAVELENGTH = 240;
-const WAVE_PATH = 'M0 10q60-20 120 0t120 0t120 0t120 0V100H0z';
+const WAVE_WIDTH = 3 * WAVELENGTH;
+const WAVE_PATH = 'M0 10q60-20 120 0t120 0t120 0t120 0t120 0t120 0V100H0z';
 const BUBBLE_RISE = 220;
 
 const BUBBLES = [
@@ -40,12 +41,7 @@ function Wave({
   });
   return (
     <Animated.View style={[styles.wave, { height }, driftStyle]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${2 * WAVELENGTH} 100`}
-        preserveAspectRatio="none"
-      >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${WAVE_WIDTH} 100`} preserveAspectRatio="none">
         <Path d={WAVE_PATH} fill={colors.accent} opacity={0.13} />
       </Svg>
     </Animated.View>
@@ -95,7 +91,7 @@ export function TimerWater({
 }
 
 const styles = StyleSheet.create({
-  wave: { position: 'absolute', left: 0, bottom: 0, width: 2 * WAVELENGTH },
+  wave: { position: 'absolute', left: 0, bottom: 0, width: WAVE_WIDTH },
   bubble: {
     position: 'absolute',
     bottom: 0,

@@ -9,6 +9,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { clampToRange } from '../../chemistry/numbers';
 import { AppText } from '../../components/AppText';
+import { Row } from '../../components/Row';
 import { BAND_LABELS, formatLsi, formatLsiCaption } from '../../formatting/readings';
 import type { TestRecord } from '../../storage/schemas/records';
 import { bandColorNames, colors } from '../../theme/colors';
@@ -18,6 +19,7 @@ const WIDTH = 280;
 const CENTER = WIDTH / 2;
 const KNOB_SIZE = 28;
 const RADIUS = CENTER - KNOB_SIZE / 2;
+const SCALE_LABEL_WIDTH = 66;
 const HEIGHT = CENTER + KNOB_SIZE / 2;
 
 /** The index at either end of the half circle. */
@@ -98,9 +100,17 @@ export function IndexGauge({
       <AppText variant="heading" isCentered>
         {BAND_LABELS[lsiBand]}
       </AppText>
-      <AppText variant="caption" isCentered>
-        {caption}
-      </AppText>
+      <Row gap="sm" style={styles.scale}>
+        <AppText aria-hidden variant="caption" maxFontSizeMultiplier={1} style={styles.scaleEnd}>
+          {BAND_LABELS.corrosive}
+        </AppText>
+        <AppText variant="caption" isCentered style={styles.caption}>
+          {caption}
+        </AppText>
+        <AppText aria-hidden variant="caption" maxFontSizeMultiplier={1} style={styles.scaleEnd}>
+          {BAND_LABELS.scaling}
+        </AppText>
+      </Row>
     </View>
   );
 }
@@ -117,5 +127,8 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     backgroundColor: colors.textPrimary,
   },
+  scale: { width: '100%', maxWidth: 2 * RADIUS + SCALE_LABEL_WIDTH, alignItems: 'flex-start' },
+  scaleEnd: { width: SCALE_LABEL_WIDTH, textAlign: 'center' },
+  caption: { flex: 1 },
   score: { minHeight: CENTER - spacing.xs, justifyContent: 'flex-end' },
 });

@@ -62,7 +62,7 @@ function ChlorineOptions({ settings, onChange }: Props): ReactElement {
       />
       <CheckRow
         title="Household bleach"
-        subtitle="As your liquid chlorine. Plain only: never scented or splash-less"
+        subtitle="As your liquid chlorine. Plain only: no scent or thickener"
         isChecked={isBleachUsed(settings)}
         onChange={(isChecked) =>
           onChange({

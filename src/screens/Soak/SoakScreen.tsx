@@ -66,7 +66,7 @@ export function SoakScreen({ navigation }: ScreenProps<'Soak'>): ReactElement {
   return (
     <Screen header={header} footer={<Button label="See dose" onPress={openDose} />}>
       <AppText role="heading" variant={isCompact ? 'bodyStrong' : 'title'}>
-        Who was in, and for how long?
+        Who was in,{isCompact ? ' ' : '\n'}and for how long?
       </AppText>
       <Card>
         <Stepper

@@ -95,7 +95,7 @@ export function Counter({ wizard, onIncrease }: Props): ReactElement {
         {isPrefilled && isDropCount ? (
           <Touchable onPress={() => dispatch(countReset())} style={styles.resetButton}>
             <AppText
-              variant="bodyStrong"
+              variant={isCompact ? 'captionStrong' : 'bodyStrong'}
               color="textOnAccent"
               isCentered
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -180,6 +180,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.medium,
     backgroundColor: colors.high,
   },
-  key: { flex: 1 },
-  wideKey: { flex: 2 },
+  key: { flex: 1, padding: spacing.sm },
+  wideKey: { flex: 2, padding: spacing.sm },
 });

@@ -10,6 +10,7 @@ import Animated, {
 import { Logo } from '../../components/Logo';
 
 const FALL_DURATION_MS = 320;
+const FALL_DISTANCE = 52;
 const DROP_SIZE = 18;
 
 /** `dropProgress` runs from 0 to 1 after each `releaseDrop`, without a React render. */
@@ -22,15 +23,10 @@ export function useDropAnimation(): { dropProgress: SharedValue<number>; release
   return { dropProgress, releaseDrop };
 }
 
-interface Props {
-  progress: SharedValue<number>;
-  distance: number;
-}
-
-export function FallingDrop({ progress, distance }: Props): ReactElement {
+export function FallingDrop({ progress }: { progress: SharedValue<number> }): ReactElement {
   const fallStyle = useAnimatedStyle(() => ({
     opacity: progress.get() < 1 ? 1 : 0,
-    transform: [{ translateY: progress.get() * distance }],
+    transform: [{ translateY: progress.get() * FALL_DISTANCE }],
   }));
   return (
     <Animated.View style={[styles.drop, fallStyle]}>

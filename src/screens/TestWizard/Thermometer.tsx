@@ -31,8 +31,8 @@ export function Thermometer({ settings: { tempUnit } }: { settings: Settings }):
 
   return (
     <View style={styles.thermometer}>
-      <View aria-hidden>
-        <Svg width="100%" height={72} viewBox="0 0 300 72" fill="none" strokeLinecap="round">
+      <View aria-hidden style={styles.drawing}>
+        <Svg width="100%" height="100%" viewBox="0 0 300 72" fill="none" strokeLinecap="round">
           <Path
             d="M55 22H283a14 14 0 0 1 0 28H55a28 28 0 1 1 0-28z"
             stroke={colors.illustrationOutline}
@@ -58,5 +58,6 @@ export function Thermometer({ settings: { tempUnit } }: { settings: Settings }):
 }
 
 const styles = StyleSheet.create({
+  drawing: { aspectRatio: 300 / 72 },
   thermometer: { gap: spacing.sm },
 });

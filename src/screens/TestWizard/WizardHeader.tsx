@@ -11,30 +11,34 @@ import { Sheet } from '../../components/Sheet';
 import { joinParts } from '../../formatting/text';
 import { useRootNavigation } from '../../routes/navigation';
 import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/layout';
+import { radii, spacing, useIsCompact } from '../../theme/layout';
 import type { WizardState } from './wizardState';
 
 interface Props {
   wizard: WizardState;
   steps: TestStep[];
-  helpTitle: string;
+  stepName: string;
   tips: string[];
 }
 
-export function WizardHeader({ wizard, steps, helpTitle, tips }: Props): ReactElement {
+/** On a small screen it also names the step, which leaves more room for the instructions. */
+export function WizardHeader({ wizard, steps, stepName, tips }: Props): ReactElement {
   const navigation = useRootNavigation();
+  const isCompact = useIsCompact();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const stepIndex = steps.indexOf(wizard.step);
   const progressText = joinParts(
     wizard.isRetest && 'Re-test',
     `Step ${stepIndex + 1} of ${steps.length}`,
   );
+  const statusText = wizard.isCorrection ? 'Correct a reading' : progressText;
   const closeHelp = (): void => setIsHelpOpen(false);
 
   return (
     <>
       <ScreenHeader
-        title={wizard.isCorrection ? 'Correct a reading' : progressText}
+        title={isCompact ? stepName : statusText}
+        subtitle={isCompact ? statusText : undefined}
         closeLabel="Close test"
         onBack={() => navigation.pop()}
         action={
@@ -58,7 +62,7 @@ export function WizardHeader({ wizard, steps, helpTitle, tips }: Props): ReactEl
       )}
       {isHelpOpen && (
         <Sheet
-          title={`${helpTitle} tips`}
+          title={`${stepName} tips`}
           onDismiss={closeHelp}
           actions={<Button label="Got it" onPress={closeHelp} />}
         >

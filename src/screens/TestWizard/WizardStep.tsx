@@ -51,7 +51,7 @@ export function WizardStep({ wizard }: { wizard: WizardState }): ReactElement {
         <WizardHeader
           wizard={wizard}
           steps={getTestSteps(wizard.type, settings)}
-          helpTitle={title}
+          stepName={title}
           tips={guide.tips}
         />
       }
@@ -70,9 +70,11 @@ export function WizardStep({ wizard }: { wizard: WizardState }): ReactElement {
         </>
       }
     >
-      <AppText role="heading" variant={isCompact ? 'subtitle' : 'title'}>
-        {title}
-      </AppText>
+      {!isCompact && (
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+      )}
       {step === 'sanitizer' && (
         <SegmentedControl
           label="Sample size"

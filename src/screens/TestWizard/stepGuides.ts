@@ -27,7 +27,7 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
     case 'temperature':
       return {
         instructions: [
-          "Read your spa's display or a thermometer.",
+          "Read your spa's display.",
           'Take a sample at *elbow depth*, away from the jets.',
         ],
         endPoint: null,
@@ -41,7 +41,7 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
       return {
         instructions: [
           `Fill the large tube to *${settings.fcSampleMl} mL*.`,
-          'Swirl in 2 dippers of *R-0870*.',
+          'Mix in 2 dippers of *R-0870*.',
           `Count drops of *${isBromineKit ? 'R-0872' : 'R-0871'}*.`,
         ],
         endPoint: PINK_TO_CLEAR,
@@ -56,7 +56,7 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
       return {
         instructions: [
           `Keep the same *${settings.fcSampleMl} mL* sample.`,
-          'Swirl in 5 drops of *R-0003*.',
+          'Mix in 5 drops of *R-0003*.',
           'If pink, count drops of *R-0871*.',
         ],
         endPoint: PINK_TO_CLEAR,
@@ -69,8 +69,8 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
       return {
         instructions: [
           'Rinse, and fill to *25 mL*.',
-          'Swirl in 2 drops of *R-0007*.',
-          'Swirl in 5 drops of *R-0008*.',
+          'Mix in 2 drops of *R-0007*.',
+          'Mix in 5 drops of *R-0008*.',
           'Count drops of *R-0009*.',
         ],
         endPoint: {
@@ -88,7 +88,7 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
         instructions: [
           'Rinse, and fill to *44 mL*.',
           'Add 5 drops of *R-0004*.',
-          'Cap, invert and match the color.',
+          'Cap, invert, match color.',
         ],
         endPoint: null,
         tips: [
@@ -100,8 +100,8 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
       return {
         instructions: [
           'Rinse, and fill to *25 mL*.',
-          'Swirl in 20 drops of *R-0010*.',
-          'Swirl in 5 drops of *R-0011L*.',
+          'Mix in 20 drops of *R-0010*.',
+          'Mix in 5 drops of *R-0011L*.',
           'Count drops of *R-0012*.',
         ],
         endPoint: {
@@ -116,8 +116,8 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
     case 'cyanuricAcid':
       return {
         instructions: [
-          'Put *7 mL* of cooled water in the mixing bottle.',
-          'Add *R-0013* to *14 mL*. Mix 30 s.',
+          'Fill the mixing bottle to *7 mL* with cooled water.',
+          'Add *R-0013* to *14 mL*, and mix for 30 seconds.',
           'Pour into the small tube until the black dot vanishes. Read the scale.',
         ],
         endPoint: {

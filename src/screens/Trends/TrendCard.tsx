@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -10,13 +10,13 @@ import { formatCount } from '../../formatting/numbers';
 import { OFF_SCALE_LABEL } from '../../formatting/readings';
 import { capitalizeFirst } from '../../formatting/text';
 import { useRootNavigation } from '../../routes/navigation';
-import { contentColumn, spacing } from '../../theme/layout';
+import { spacing, useContentWidth } from '../../theme/layout';
 import { calculateChartLayout, findNearestPoint } from './chartLayout';
 import { TrendChart } from './TrendChart';
 import type { TrendPoint, TrendSeries } from './trendSeries';
 
-/** The screen margin, card padding and card border on one side of the chart. */
-const CHART_INSET = spacing.xl + spacing.lg + 1;
+/** The card padding and border on one side of the chart. */
+const CHART_INSET = spacing.lg + 1;
 
 function formatPointValue({ value }: TrendPoint, series: TrendSeries): string {
   return value === null ? OFF_SCALE_LABEL : series.formatValue(value);
@@ -37,7 +37,7 @@ export function TrendCard({
   nowMs: number;
 }): ReactElement | null {
   const navigation = useRootNavigation();
-  const width = Math.min(useWindowDimensions().width, contentColumn.maxWidth) - 2 * CHART_INSET;
+  const width = useContentWidth() - 2 * CHART_INSET;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const touchPosition = useRef({ x: width, y: 0 });
 

@@ -109,6 +109,11 @@ export function TrendChart({ layout, width, selectedPoint, formatTick }: Props):
             {formatTick(value)}
           </Text>
         ))}
+        {offScalePoints.length > 0 && (
+          <Text x={0} y={PLOT.bottom + 4}>
+            Off
+          </Text>
+        )}
         {getTimeLabels(layout.timeRangeMs, width).map(({ text, x, anchor }) => (
           <Text key={anchor} x={x} y={CHART_HEIGHT - 6} textAnchor={anchor}>
             {text}

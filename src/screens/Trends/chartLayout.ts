@@ -35,6 +35,8 @@ export function calculateChartLayout(series: TrendSeries, width: number): ChartL
   const { target } = series;
   const values = series.points.flatMap(({ value }) => value ?? []);
   const valueRange = getExtent([...values, target.min, target.max]);
+  const targetMargin = (target.max - target.min) / 2;
+  const axisRange = getExtent([...values, target.min - targetMargin, target.max + targetMargin]);
   const timeRangeMs = getExtent(series.points.map(({ timeMs }) => timeMs));
   const scaleBottom = PLOT.bottom - (values.length < series.points.length ? OFF_SCALE_HEIGHT : 0);
 
@@ -49,7 +51,7 @@ export function calculateChartLayout(series: TrendSeries, width: number): ChartL
 
   function getY(value: number | null): number {
     if (value === null) return PLOT.bottom;
-    return interpolateLinearly(value, [valueRange.min, scaleBottom], [valueRange.max, PLOT.top]);
+    return interpolateLinearly(value, [axisRange.min, scaleBottom], [axisRange.max, PLOT.top]);
   }
 
   const valueTicks: ChartLayout['valueTicks'] = [];

@@ -10,6 +10,7 @@ import {
   BAND_LABELS,
   formatLsi,
   formatReading,
+  formatReadingValue,
   getReadingName,
   LEVEL_LABELS,
 } from '../../formatting/readings';
@@ -87,7 +88,7 @@ function buildIndexSeries(records: HistoryRecord[]): TrendSeries {
     target: BALANCED_LSI,
     ...getEventTimes(records, ['TA', 'pH', 'CH']),
     formatValue: formatLsi,
-    formatTick: (value) => `${value > 0 ? '+' : ''}${formatNumber(value, 1)}`,
+    formatTick: (value) => `${value > 0 ? '+' : ''}${formatNumber(value, 2)}`,
   };
 }
 
@@ -108,7 +109,7 @@ function buildReadingSeries(
     target: TARGETS[sanitizer][step],
     ...getEventTimes(records, parameters),
     formatValue: (value) => formatReading(step, value, 'F'),
-    formatTick: (value) => formatNumber(value, 1),
+    formatTick: (value) => formatReadingValue(step, value, 'F'),
   };
 }
 

@@ -58,12 +58,12 @@ export function WaterChangeScreen({ navigation }: ScreenProps<'WaterChange'>): R
           />
         </Card>
       )}
-      <Field label="When?">
+      <Field label="When? Leave at 0 for today">
         <Card>
           <Stepper
             fieldName="days ago"
             value={ageDays}
-            unit={['days ago: today', 'day ago'][ageDays] ?? 'days ago'}
+            unit={ageDays === 1 ? 'day ago' : 'days ago'}
             range={{ min: 0, max: 365 }}
             increment={1}
             holdIncrement={7}

@@ -67,7 +67,7 @@ export function FollowUpActions({ record, isPrimary, leadingButton }: Props): Re
           variant={isPrimary ? 'primary' : 'secondary'}
           flex={2}
           isDisabled={isWaitingForRequiredDose}
-          accessibilityHint={isWaitingForRequiredDose ? 'Add the baking soda first' : undefined}
+          hint={isWaitingForRequiredDose ? 'Add the baking soda first' : undefined}
           onPress={() =>
             followUp
               ? launchTest({ type: followUp.type, previousPlan: record })
