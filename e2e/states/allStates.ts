@@ -1,8 +1,14 @@
 import { HISTORY_STATES } from './historyStates';
 import { TESTING_STATES } from './testingStates';
+import { TRANSFER_STATES } from './transferStates';
 import { TREATMENT_STATES } from './treatmentStates';
 
-export const ALL_STATES = { ...TESTING_STATES, ...TREATMENT_STATES, ...HISTORY_STATES };
+export const ALL_STATES = {
+  ...TESTING_STATES,
+  ...TREATMENT_STATES,
+  ...HISTORY_STATES,
+  ...TRANSFER_STATES,
+};
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },

@@ -15,6 +15,12 @@ import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScree
 import { SetupScreen } from '../screens/Setup/SetupScreen';
 import { SoakScreen } from '../screens/Soak/SoakScreen';
 import { TestWizardScreen } from '../screens/TestWizard/TestWizardScreen';
+import { BackupScreen } from '../screens/Transfer/BackupScreen';
+import { EraseScreen } from '../screens/Transfer/EraseScreen';
+import { ExportScreen } from '../screens/Transfer/ExportScreen';
+import { ImportScreen } from '../screens/Transfer/ImportScreen';
+import { RestoreScreen } from '../screens/Transfer/RestoreScreen';
+import { YourDataScreen } from '../screens/Transfer/YourDataScreen';
 import { WaterChangeScreen } from '../screens/WaterChange/WaterChangeScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasCompletedSetup } from '../store/settingsSlice';
@@ -82,10 +88,17 @@ export function RootNavigator({
             <Stack.Screen name="WaterChange" component={WaterChangeScreen} />
             <Stack.Screen name="FreshFill" component={FreshFillScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="YourData" component={YourDataScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
           </>
         ) : (
           <Stack.Screen name="FirstSetup" component={SetupScreen} />
         )}
+        {/* These two change `hasCompletedSetup`, and must stay open to show their outcome. */}
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Erase" component={EraseScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

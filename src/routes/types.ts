@@ -23,6 +23,12 @@ export type RootStackParamList = {
   WaterChange: undefined;
   FreshFill: RecordParams;
   Reminders: undefined;
+  YourData: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Export: undefined;
+  Import: undefined;
+  Erase: undefined;
 };
 
 export type VaultTabParamList = {

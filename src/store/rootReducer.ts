@@ -6,8 +6,9 @@ import { settingsReducer } from './settingsSlice';
 import { storageStatusReducer } from './storageStatusSlice';
 import { notificationStatusReducer } from './notificationStatusSlice';
 import { timerReducer } from './timer/timerSlice';
+import { dataErased } from './transfer/dataErased';
 
-export const rootReducer = combineReducers({
+const combinedReducer = combineReducers({
   settings: settingsReducer,
   preferences: preferencesReducer,
   records: historyReducer,
@@ -16,3 +17,6 @@ export const rootReducer = combineReducers({
   notificationStatus: notificationStatusReducer,
   storageStatus: storageStatusReducer,
 });
+
+export const rootReducer: typeof combinedReducer = (state, action) =>
+  combinedReducer(dataErased.match(action) ? undefined : state, action);

@@ -15,6 +15,7 @@ import { DeleteSheet } from '../shared/DeleteSheet';
 import { ReadingsCard } from '../shared/ReadingsCard';
 import { RecordRow } from '../shared/RecordRow';
 import { DoseHistory } from './DoseHistory';
+import { ShareRow } from './ShareRow';
 import { SummaryCard } from './SummaryCard';
 
 export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): ReactElement | null {
@@ -48,6 +49,7 @@ function SessionDetail({ record }: { record: HistoryRecord }): ReactElement {
         subtitle={record.note || 'Anything worth remembering'}
         onPress={() => navigation.navigate('Note', { recordId: record.id })}
       />
+      {isReadingRecord(record) && <ShareRow record={record} />}
       {parent && (
         <Field label="Re-test of">
           <RecordRow record={parent} />

@@ -80,6 +80,21 @@ export function SetupScreen({
           onPress={() => setAreOptionsOpen(true)}
         />
       )}
+      {isFirstLaunch ? (
+        <ListRow
+          icon="undo"
+          title="Restore a backup"
+          subtitle="Coming from another phone?"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      ) : (
+        <ListRow
+          icon="file"
+          title="Your data"
+          subtitle="Back up, import, export or erase"
+          onPress={() => navigation.navigate('YourData')}
+        />
+      )}
       {blockedAction && (
         <ConfirmSheet
           title="Discard your changes?"

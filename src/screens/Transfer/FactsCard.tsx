@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+
+interface Fact {
+  name: string;
+  value: string;
+}
+
+export function FactsCard({ caption, facts }: { caption: string; facts: Fact[] }): ReactElement {
+  return (
+    <Card>
+      <AppText variant="captionStrong" color="textSecondary">
+        {caption}
+      </AppText>
+      {facts.map(({ name, value }) => (
+        <Row key={name} accessible isSpread>
+          <AppText>{name}</AppText>
+          <AppText variant="button">{value}</AppText>
+        </Row>
+      ))}
+    </Card>
+  );
+}
