@@ -1,7 +1,7 @@
 /** Long work that yields its progress, from 0 to 1, after each chunk. The caller schedules it. */
 export type Task<Result> = Generator<number, Result, void>;
 
-const ITEMS_PER_CHUNK = 100;
+const ITEMS_PER_CHUNK = 50;
 
 export function* visitInChunks<Item>(
   items: readonly Item[],
