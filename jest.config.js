@@ -26,6 +26,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
   projects: [
     { ...sharedOptions, displayName: 'node', testMatch: ['**/*.test.ts'] },
     createPlatformProject('ios'),

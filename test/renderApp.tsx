@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState, BackHandler } from 'react-native';
 import { App } from '../src/App';
 import { buildPersistedData } from './builders';
 import { createFakeServices } from './fakes/fakeServices';
@@ -6,6 +7,8 @@ import { seedStorage } from './fakes/fakeStorage';
 
 /** Longer than the double-tap interval. */
 const TIME_PER_PRESS_MS = 1000;
+
+jest.spyOn(BackHandler, 'addEventListener');
 
 let currentServices;
 
@@ -66,4 +69,51 @@ export async function enterSteps(pressCounts) {
     await stepValue(fieldName, pressCount);
     await pressButtons('Next');
   }
+}
+
+/** Presses Android's back button, which reaches an open sheet before the navigator. */
+export async function pressHardwareBack() {
+  const [sheet] = screen.root.queryAll(({ type }) => type === 'Modal');
+  const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+  await (sheet ? fireEvent(sheet, 'requestClose') : act(handleBackPress));
+}
+
+export async function returnToForeground() {
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+  await act(() => handleAppState('active'));
+}
+
+/** Invokes the screen reader's Delete action on the History row `name`. */
+export async function invokeDeleteAction(name) {
+  const row = screen.getByRole('button', { name });
+  await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+/** Returns the queries for the dose card titled `name`. */
+export function getCard(name) {
+  return within(screen.getByLabelText(name));
+}
+
+/** Asserts that the focused screen shows each of `texts` exactly once. */
+export function expectTexts(...texts) {
+  for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
+export function expectNoText(text) {
+  expect(screen.queryAllByText(text)).toHaveLength(0);
+}
+
+/**
+ * Returns those of `texts`, on any mounted screen, that `runAction` re-renders. An element receives
+ * a new props object whenever its component renders.
+ */
+export async function listRerenderedTexts(texts, runAction) {
+  const getProps = (text) => screen.getByText(text, { hidden: true }).props;
+  const previousProps = texts.map(getProps);
+  await runAction();
+  return texts.filter((text, index) => getProps(text) !== previousProps[index]);
 }

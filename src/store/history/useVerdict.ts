@@ -18,7 +18,10 @@ const EXPIRY_BY_NEWER_RECORD: Record<HistoryRecord['type'], VerdictExpiry> = {
 };
 
 /** Returns the event since `record` that invalidates its verdict, if there is one. */
-function selectEventExpiry(state: RootState, record: MeasurementRecord): VerdictExpiry | null {
+export function selectEventExpiry(
+  state: RootState,
+  record: MeasurementRecord,
+): VerdictExpiry | null {
   const newestRecord = selectRecords(state)[0] ?? record;
   if (newestRecord.id !== record.id) return EXPIRY_BY_NEWER_RECORD[newestRecord.type];
 

@@ -14,7 +14,7 @@ function isBasedOnReadings(record: PlanRecord): boolean {
   return record.type !== 'water_change';
 }
 
-function selectEventLock(state: RootState, record: PlanRecord): PlanLock | null {
+export function selectEventLock(state: RootState, record: PlanRecord): PlanLock | null {
   if (record.hasMissingDoses) return 'missing_doses';
   const newestRecord = isBasedOnReadings(record)
     ? selectRecords(state)[0]

@@ -1,0 +1,26 @@
+import { buildSoak, buildTest, buildWaterChange } from '../../test/builders';
+import { LOW_SANITIZER, LOW_SANITIZER_HIGH_PH } from '../../test/scenarios';
+import { formatAerationDuration, formatJetsInstruction, formatNextAction } from './jets';
+
+function buildStalledTest(cause) {
+  return buildTest({ advice: [{ kind: 'stalled', cause }] });
+}
+
+it('says to mix on low speed when the jets draw in air', () => {
+  expect(formatJetsInstruction(buildStalledTest('unintended_aeration')).title).toBe(
+    'Jets on low, air off, cover open',
+  );
+});
+
+it('extends aeration to several hours when the air is weak', () => {
+  expect(formatAerationDuration(buildStalledTest('weak_aeration'))).toBe('several hours');
+});
+
+it.each([
+  ['Time to re-test your water', buildTest({ values: LOW_SANITIZER })],
+  ['Add the next dose, or re-test', buildTest({ values: LOW_SANITIZER_HIGH_PH })],
+  ['Add the second half, or do a quick check', buildSoak()],
+  ['Add the second half', buildWaterChange({ settings: { sanitizer: 'bromine' } })],
+])('says "%s" after the first dose', (expectedText, record) => {
+  expect(formatNextAction({ doses: record.doses.slice(1) })).toBe(expectedText);
+});
