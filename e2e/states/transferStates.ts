@@ -150,6 +150,11 @@ export const TRANSFER_STATES: Record<string, StateOpener> = {
     ...IMPORT,
     chooseFile(PARTLY_VALID_CSV, '3 rows left out'),
   ),
+  'data-import-all-rejected': openHistory(
+    [],
+    ...IMPORT,
+    chooseFile('Date,pH\nNov 3,7.5\nNov 4,7.6', '2 rows left out'),
+  ),
   'data-import-nothing-new': openHistory(
     [buildTest({ type: 'quick_check' })],
     ...IMPORT,

@@ -28,13 +28,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactEle
       <RecordCountCard
         records={records}
         label={`${records.length === 1 ? 'test' : 'tests'} to add`}
-        emptyMessage={{
-          title: 'No tests to add',
-          body:
-            errors.length > 0
-              ? 'Fix the rows below in your spreadsheet, then import it again.'
-              : 'Nothing in this file is new.',
-        }}
+        emptyMessage={{ title: 'No tests to add', body: 'Nothing in this file is new.' }}
         warning={errors.length > 0 && `${formatCount(errors.length, 'row')} left out`}
       />
       {records.length > 0 && <SampleCard records={records} />}

@@ -17,8 +17,8 @@ interface Props {
   records: HistoryRecord[];
   /** Follows the count, such as "tests to add". */
   label: string;
-  /** Shown instead when there are no records. */
-  emptyMessage: Message;
+  /** Shown instead when there are no records and no `warning`. */
+  emptyMessage?: Message;
   warning?: string | false;
 }
 
@@ -38,12 +38,15 @@ function formatDateRange(records: HistoryRecord[], nowMs: number): string {
 /** The number of `records`, and the dates that they span. */
 export function RecordCountCard({ records, label, emptyMessage, warning }: Props): ReactElement {
   const nowMs = useCurrentMinuteMs();
-  if (records.length === 0) return <MessageCard icon="history" {...emptyMessage} />;
+  const isEmpty = records.length === 0;
+  if (isEmpty && emptyMessage && !warning) return <MessageCard icon="history" {...emptyMessage} />;
   return (
     <Card style={styles.card}>
       <Waves height="50%" />
       <View>
-        <AppText variant="caption">{formatDateRange(records, nowMs)}</AppText>
+        <AppText variant="caption">
+          {isEmpty ? 'Nothing yet' : formatDateRange(records, nowMs)}
+        </AppText>
         <Figure value={formatNumber(records.length)} label={label} />
       </View>
       {warning && (

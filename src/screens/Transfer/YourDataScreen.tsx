@@ -20,7 +20,6 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactEl
       <RecordCountCard
         records={records}
         label={`${records.length === 1 ? 'entry' : 'entries'} on this phone`}
-        emptyMessage={{ title: 'No history yet', body: 'Restore or import some below.' }}
       />
       <ListRow
         icon="undo"
