@@ -18,3 +18,6 @@ jest.mock('react-native-reanimated', () => ({
 }));
 jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: 'View' }));
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'View');
+
+// Each SVG component becomes a host element of the same name, which renders much faster.
+jest.mock('react-native-svg', () => new Proxy({}, { get: (_module, exportName) => exportName }));

@@ -18,6 +18,9 @@ import {
   stepValue,
 } from '../renderApp';
 
+// The Vault's list and tabs set timeouts, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 /** Finishes a test of the wizard `values`, which opens Results. */
 async function openResults(values, settings = {}, serviceOverrides = {}) {
   const draft = buildDraft({ values, settings, currentStep: 'cyanuricAcid' });

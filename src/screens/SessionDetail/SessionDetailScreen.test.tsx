@@ -18,6 +18,9 @@ import {
 import { LOW_SANITIZER, UNBALANCED } from '../../../test/scenarios';
 import { reloadData } from '../../../test/storageHelpers';
 
+// The Vault's list and tabs set timeouts, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 /** Opens the detail of the record made at `NOW_MS`. */
 async function openDetail(records, settings = {}) {
   const services = await renderApp({ records, settings: buildSettings(settings) });
@@ -88,8 +91,6 @@ describe('the note', () => {
     return fireEvent.changeText(screen.getByLabelText('Note'), text);
   }
 
-  afterEach(() => jest.useRealTimers());
-
   it.each([
     ['Done', () => pressButtons('Done')],
     ["Android's back button", pressHardwareBack],
@@ -105,7 +106,6 @@ describe('the note', () => {
 
   it('is saved at a pause in typing', async () => {
     const storage = await openNote();
-    jest.useFakeTimers();
 
     await typeNote('Cloudy');
     await act(() => jest.advanceTimersByTime(1000));
