@@ -45,6 +45,10 @@ export const FAILURE_MESSAGES = {
     title: 'Two columns hold the same reading',
     body: "Rename or remove the one that isn't your test result, such as a target.",
   },
+  ambiguous_year: {
+    title: "Can't tell the year from the day",
+    body: 'The dates use two digits for both. Save the file again with four-digit years.',
+  },
   row_too_long: {
     title: 'One row never ends',
     body: "Look for a quotation mark that isn't closed, or save the file again as CSV UTF-8.",

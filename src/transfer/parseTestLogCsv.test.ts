@@ -253,3 +253,18 @@ it('never throws, whatever is spliced into a file', () => {
     { seed: 7, numRuns: 2000 },
   );
 });
+
+describe('two-digit years', () => {
+  it('refuses dates that may start with the year', () => {
+    const { records, errors } = parseCsv('Date,pH\n26-11-02,7.5\n26-11-05,7.6');
+
+    expect(records).toEqual([]);
+    expect(errors[0].message).toMatch(/four-digit years/);
+  });
+
+  it('reads dates that end with the year', () => {
+    const { records } = parseCsv('Date,pH\n14-11-26,7.5\n21-11-26,7.6');
+
+    expect(records[0]).toEqual(buildRow('2026-11-14T00:00', { ph: 7.5 }));
+  });
+});

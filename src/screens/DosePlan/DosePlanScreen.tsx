@@ -27,7 +27,7 @@ const LOCK_MESSAGES: Record<PlanLock, string> = {
   water_change: 'The water has been changed since.',
   retest_in_progress: 'Finish your re-test for a new plan.',
   expired: "It's over 12 hours old. Test again before adding anything.",
-  missing_doses: "Its doses couldn't be read. Test again before adding anything.",
+  missing_doses: 'Some doses may not be recorded. Test again before adding anything.',
 };
 
 export function DosePlanScreen({ route }: ScreenProps<'DosePlan'>): ReactElement | null {

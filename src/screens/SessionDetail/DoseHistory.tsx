@@ -23,7 +23,7 @@ export function DoseHistory({ record }: { record: PlanRecord }): ReactElement | 
       <AppText variant="captionStrong" color="textSecondary">
         Doses
       </AppText>
-      {hasMissingDoses && <AppText>Some of these doses couldn't be read.</AppText>}
+      {hasMissingDoses && <AppText>Some doses may not be recorded.</AppText>}
       {aerationStartedAt !== null && (
         <DoseOutcomeHeader
           title="Jets with air"

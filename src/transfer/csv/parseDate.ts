@@ -131,3 +131,16 @@ export function inferDateOrder(dates: DateCandidates[], columnName: string): Dat
   if (hasDayFirst === hasMonthFirst) return undefined;
   return hasDayFirst ? 'dmy' : 'mdy';
 }
+
+/**
+ * Returns whether dates such as "26-11-02" may start with their year. A log's year changes least,
+ * so the evidence is a first field with fewer distinct values than the last.
+ */
+export function hasLeadingShortYear(dateTexts: string[]): boolean {
+  const matches = dateTexts
+    .map((text) => /^(\d\d)\W\d\d?\W(\d\d)(?!\d)/.exec(text))
+    .filter((match) => match !== null);
+  const countDistinctValues = (groupIndex: number): number =>
+    new Set(matches.map((match) => match[groupIndex])).size;
+  return countDistinctValues(1) < countDistinctValues(2);
+}

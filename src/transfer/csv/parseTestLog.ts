@@ -3,7 +3,7 @@ import { hasBackupSignature } from '../backup/backupFormat';
 import { isFailure, type Failure } from '../failures';
 import { scaleProgress, visitInChunks, type Task } from '../task';
 import { findHeader, type Header } from './findHeader';
-import { inferDateOrder, parseDate, type DateCandidates } from './parseDate';
+import { hasLeadingShortYear, inferDateOrder, parseDate, type DateCandidates } from './parseDate';
 import { getDateText, getNoteText, parseRow } from './parseRow';
 import { splitDataRows, UNDECODED_CHARACTERS, type CsvRow } from './splitRows';
 import type { DateOrder, ImportedRecord, ImportOptions, RejectedRow } from './types';
@@ -37,7 +37,7 @@ function findAmbiguousDate(datedRows: DatedRow[], header: Header): AmbiguousDate
 function* parseRows(
   datedRows: DatedRow[],
   header: Header,
-  { dateOrder = 'dmy', sanitizer, nowMs = Date.now() }: ImportOptions,
+  { dateOrder = 'dmy', sanitizer, nowMs = Infinity }: ImportOptions,
 ): Task<TestLog> {
   const { ignoredColumnNames, columns } = header;
   const log: TestLog = { records: [], errors: [], ignoredColumnNames, truncatedNoteCount: 0 };
@@ -74,6 +74,8 @@ export function* parseTestLog(
     splitDataRows(text, header.delimiter, header.rowNumber),
   );
   if (isFailure(rows)) return rows;
+  if (hasLeadingShortYear(rows.map((row) => getDateText(row, header))))
+    return { failure: 'ambiguous_year' };
 
   const datedRows: DatedRow[] = [];
   const dateParsing = visitInChunks(rows, (row) => {

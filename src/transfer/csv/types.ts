@@ -9,7 +9,7 @@ export interface ImportOptions {
   dateOrder?: DateOrder;
   /** Applies to a column that names no sanitizer, and to a row with readings of both. */
   sanitizer?: Sanitizer;
-  /** Later rows are rejected. Defaults to the current time. */
+  /** If given, later rows are rejected. */
   nowMs?: number;
 }
 
