@@ -101,6 +101,14 @@ describe('corrupt data', () => {
     expectTexts('This plan is closed');
     expectNoText(/Nothing to add/);
   });
+
+  it('in the doses is not presented on Results as needing no doses', async () => {
+    await renderWithCorruptKey('doses:0');
+
+    await pressButtons(/Test before you soak/);
+
+    expectNoText('No doses needed');
+  });
 });
 
 it('offers a way back to Home after a render error', async () => {

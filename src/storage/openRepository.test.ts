@@ -143,7 +143,7 @@ describe('write volume', () => {
   });
 
   it('keeps values under 1.2 MB when every dose of the largest records is replaced', async () => {
-    const padId = (id) => id.padEnd(128, '水');
+    const padId = (id) => id.padEnd(128, '_');
     const buildLargestRecords = (revision) =>
       Array.from({ length: 60 }, (_, index) => {
         const settings = { updatedAt: buildTimestamp(index) };

@@ -27,6 +27,7 @@ const LOCK_MESSAGES: Record<PlanLock, string> = {
   water_change: 'The water has been changed since.',
   retest_in_progress: 'Finish your re-test for a new plan.',
   expired: "It's over 12 hours old. Test again before adding anything.",
+  sanitizer_changed: 'You have changed sanitizer since.',
   missing_doses: 'Some doses may not be recorded. Test again before adding anything.',
 };
 

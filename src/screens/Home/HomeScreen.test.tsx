@@ -99,6 +99,12 @@ it('shows the age of the water, and then that it is due', async () => {
   expectTexts('Time to change the water');
 });
 
+it('does not offer the bromide of a fill after a switch to chlorine', async () => {
+  await renderApp({ records: [buildWaterChange({ settings: { sanitizer: 'bromine' } })] });
+
+  expectNoText('Next: sodium bromide');
+});
+
 describe('Start Test with an unfinished test', () => {
   async function openQuestion() {
     await renderApp({ draft: buildDraft({ currentStep: 'alkalinity' }) });

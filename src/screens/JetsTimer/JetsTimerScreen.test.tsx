@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { buildTest, DAY_MS, HOUR_MS, MINUTE_MS } from '../../../test/builders';
+import { buildTest, buildTimestamp, DAY_MS, HOUR_MS, MINUTE_MS } from '../../../test/builders';
 import { createFakeNotifications } from '../../../test/fakes/fakeNotifications';
 import {
   advanceTime,
@@ -185,4 +185,20 @@ describe('leaving', () => {
     expectTexts(expectedText);
     expect(notifications.timerNotification).toBeNull();
   });
+});
+
+it('does not ask for the next dose of a plan that has closed', async () => {
+  const test = buildTest({
+    id: 'test',
+    values: LOW_SANITIZER_HIGH_PH,
+    createdAt: buildTimestamp(-11.5 * HOUR_MS),
+  });
+  await renderApp({ records: [test] });
+  await pressButtons(/^Open dose plan/, 'Start jets timer');
+
+  await advanceTime(45 * MINUTE_MS);
+  expectTexts('Time to re-test your water');
+
+  await pressButtons('Home');
+  expectTexts('Time to re-test your water');
 });

@@ -6,10 +6,11 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { formatJetsInstruction, formatNextAction } from '../../formatting/jets';
+import { formatJetsInstruction } from '../../formatting/jets';
 import { useCloseWhenMissing, useRootNavigation } from '../../routes/navigation';
 import { useAppDispatch } from '../../store/hooks';
 import { getDoseQueue } from '../../store/plan/doseQueue';
+import { useNextAction } from '../../store/plan/useNextAction';
 import { usePlanLock } from '../../store/plan/usePlanLock';
 import { stopJetsTimer } from '../../store/timer/timerThunks';
 import { useActiveTimer, type ActiveTimer } from '../../store/timer/useActiveTimer';
@@ -35,8 +36,9 @@ function JetsTimer({
   const navigation = useRootNavigation();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const [nextDose] = usePlanLock(record) === null ? getDoseQueue(record) : [];
+  const nextAction = useNextAction(record);
   const stopTimer = (): void => dispatch(stopJetsTimer());
-  useAnnouncement(hasEnded ? `Jets timer finished. ${formatNextAction(record)}.` : null);
+  useAnnouncement(hasEnded ? `Jets timer finished. ${nextAction}.` : null);
 
   const stopButton = (
     <Button
@@ -65,12 +67,7 @@ function JetsTimer({
         <TimerWater isMoving={!hasEnded} hasBubbles={record.isAerationOn && !hasEnded} />
       </TimerDial>
       {hasEnded ? (
-        <Notice
-          icon="bell"
-          color="ok"
-          title={formatNextAction(record)}
-          body="The water has had time to mix."
-        />
+        <Notice icon="bell" color="ok" title={nextAction} body="The water has had time to mix." />
       ) : (
         <Notice icon="bubbles" {...formatJetsInstruction(record)} />
       )}

@@ -102,5 +102,7 @@ function IndexExplanation({ test }: { test: TestRecord }): ReactElement | null {
   const indexAdvice = test.advice.filter(({ kind }) => kind === 'adjust_index');
   if (indexAdvice.length > 0)
     return <AdviceList advice={indexAdvice} settings={test.settingsSnapshot} />;
-  return isTreatmentFinished(test) ? <Notice icon="drop" title="No doses needed" /> : null;
+  return isTreatmentFinished(test) && !test.hasMissingDoses ? (
+    <Notice icon="drop" title="No doses needed" />
+  ) : null;
 }

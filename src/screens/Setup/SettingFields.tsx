@@ -53,7 +53,7 @@ export function SettingFields({ settings, onChange }: Props): ReactElement {
           icon="warning"
           color="high"
           title="Change the water first"
-          body="Drain and refill before you switch sanitizer, and never mix the two products."
+          body="Save this, then drain, refill and record the fill in Care. Never mix the two products."
         />
       )}
       <ChoiceCards

@@ -41,13 +41,13 @@ function formatQuestion(question: WizardQuestion, value: number, settings: Setti
     case 'repeated_dose':
       return {
         title: `Is ${name} still ${reading}?`,
-        body: "That's last time's reading, and what you added should have moved it. Using it again could double the dose.",
+        body: "That's last time's reading, and what you added should have moved it. Using it again could double the dose or hide unsafe water.",
         ...answers,
       };
     case 'expired_prefill':
       return {
         title: `Is ${name} still ${reading}?`,
-        body: "That's last time's reading, and it's over 12 hours old.",
+        body: "That's last time's reading, and the water may have changed since.",
         ...answers,
       };
     case 'default_ph':

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Countdown } from '../../components/Countdown';
 import { ListRow } from '../../components/ListRow';
-import { formatNextAction } from '../../formatting/jets';
 import { useRootNavigation } from '../../routes/navigation';
+import { useNextAction } from '../../store/plan/useNextAction';
 import type { ActiveTimer } from '../../store/timer/useActiveTimer';
 
 /** The state of the jets timer, as a link to its screen. */
@@ -12,6 +12,7 @@ export function TimerRow({
   timer: ActiveTimer;
 }): ReactElement {
   const navigation = useRootNavigation();
+  const nextAction = useNextAction(record);
   const countdown = (
     <>
       <Countdown deadlineMs={endsAtMs} /> left · air {record.isAerationOn ? 'on' : 'off'}
@@ -21,7 +22,7 @@ export function TimerRow({
     <ListRow
       icon={hasEnded ? 'bell' : 'timer'}
       title={hasEnded ? 'Jets timer finished' : 'Jets running'}
-      subtitle={hasEnded ? formatNextAction(record) : countdown}
+      subtitle={hasEnded ? nextAction : countdown}
       isHighlighted={hasEnded}
       onPress={() => navigation.navigate('JetsTimer')}
     />
