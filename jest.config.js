@@ -19,6 +19,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
     testMatch: ['**/*.test.tsx'],
   };

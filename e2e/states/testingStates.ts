@@ -8,6 +8,7 @@ import {
   MINUTE_MS,
 } from '../../test/builders';
 import { LOW_SANITIZER, UNBALANCED } from '../../test/scenarios';
+import { INJECTED_ERROR_MESSAGE } from '../support/AppDriver';
 import {
   advanceUntil,
   chooseOption,
@@ -42,8 +43,25 @@ const failWrites: StateOpener = (app) =>
     };
   });
 
+const failRendering: StateOpener = (app) =>
+  app.page.evaluate((message) => {
+    Number.prototype.toFixed = () => {
+      throw new Error(message);
+    };
+  }, INJECTED_ERROR_MESSAGE);
+
+const openWithPendingStorage: StateOpener = async (app) => {
+  await app.page.addInitScript(() => {
+    IDBFactory.prototype.open = () => ({});
+  });
+  await app.page.goto('/?production');
+  await app.page.getByRole('progressbar').waitFor();
+};
+
 /** The states of App, Setup, Home, the Test Wizard, Results and About. */
 export const TESTING_STATES: Record<string, StateOpener> = {
+  'app-launch': openWithPendingStorage,
+  'app-error': openHistory([], failRendering, 'Setup', (app) => app.expectText('Back to Home')),
   'app-save-failed': openHistory([], failWrites, 'Start Test'),
   'app-unreadable': openWith({ data: {}, items: { 'sessions:0': '{"version":1,' } }),
   'app-about': openHistory([], 'About'),

@@ -25,16 +25,25 @@ export function formatMonth(instant: Instant, nowMs: number): string {
   return format(instant, isSameYear(instant, nowMs) ? 'MMMM' : 'MMMM yyyy');
 }
 
-/** "today", "yesterday" or a date. */
-export function formatRelativeDate(instant: Instant, nowMs: number): string {
+function getRelativeDayName(instant: Instant, nowMs: number): string | null {
   const ageDays = differenceInCalendarDays(nowMs, instant);
   if (ageDays === 0) return 'today';
-  return ageDays === 1 ? 'yesterday' : formatDate(instant, nowMs);
+  return ageDays === 1 ? 'yesterday' : null;
+}
+
+/** "today", "yesterday" or a date. */
+export function formatRelativeDate(instant: Instant, nowMs: number): string {
+  return getRelativeDayName(instant, nowMs) ?? formatDate(instant, nowMs);
 }
 
 /** "today, 6:42 PM" */
 export function formatRelativeDateTime(instant: Instant, nowMs: number): string {
   return `${formatRelativeDate(instant, nowMs)}, ${formatTime(instant)}`;
+}
+
+/** `formatRelativeDateTime` without the year, for a list or chart that already implies it. */
+export function formatShortDateTime(instant: Instant, nowMs: number): string {
+  return `${getRelativeDayName(instant, nowMs) ?? formatMonthDay(instant)}, ${formatTime(instant)}`;
 }
 
 export function getRemainingSeconds(deadlineMs: number, nowMs: number): number {

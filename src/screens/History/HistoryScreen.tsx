@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Emblem } from '../../components/Emblem';
 import { HeroCard } from '../../components/HeroCard';
@@ -12,6 +12,8 @@ import { HistoryItem } from './HistoryItem';
 export function HistoryScreen(): ReactElement {
   const records = useAppSelector(selectRecords);
   const [recordToDelete, setRecordToDelete] = useState<HistoryRecord | null>(null);
+  // Gesture handlers cost more than the rows themselves, so the first frame goes without them.
+  const isSwipeable = useDeferredValue(true, false);
 
   return (
     <>
@@ -21,6 +23,7 @@ export function HistoryScreen(): ReactElement {
           <HistoryItem
             record={item}
             previousCreatedAt={records[index - 1]?.createdAt}
+            isSwipeable={isSwipeable}
             onDelete={setRecordToDelete}
           />
         )}

@@ -1,27 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getReadingLevel, TARGETS } from '../../chemistry/targets';
-import {
-  convertStepValue,
-  getStepLimits,
-  getStepTarget,
-  isDropCountStep,
-} from '../../chemistry/testSteps';
+import { convertStepValue, getStepTarget, isDropCountStep } from '../../chemistry/testSteps';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
-import { StepperKey } from '../../components/StepperKey';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatFixed, formatRange } from '../../formatting/numbers';
-import {
-  formatReading,
-  getReadingName,
-  getReadingUnit,
-  LEVEL_LABELS,
-} from '../../formatting/readings';
-import { lowercaseFirst } from '../../formatting/text';
-import { countReset, valueStepped } from '../../store/draft/draftSlice';
+import { formatReading, getReadingUnit, LEVEL_LABELS } from '../../formatting/readings';
+import { countReset } from '../../store/draft/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme/colors';
 import { radii, spacing, useIsCompact } from '../../theme/layout';
@@ -30,13 +18,8 @@ import { selectStepValue, type WizardState } from './wizardState';
 /** The counter stays on screen, so its text scales less than the instructions that scroll. */
 const MAX_TEXT_SCALE = 1.2;
 
-interface Props {
-  wizard: WizardState;
-  onIncrease: () => void;
-}
-
-/** The value of the current step and its keys: the only component that a drop tap re-renders. */
-export function Counter({ wizard, onIncrease }: Props): ReactElement {
+/** The value of the current step: the only component that a drop tap re-renders. */
+export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
   const { step, settings, isRetest } = wizard;
   const dispatch = useAppDispatch();
   const isCompact = useIsCompact();
@@ -46,8 +29,6 @@ export function Counter({ wizard, onIncrease }: Props): ReactElement {
   );
 
   const isDropCount = isDropCountStep(step);
-  const limits = getStepLimits(step, settings);
-  const fieldName = lowercaseFirst(getReadingName(step, settings.sanitizer));
   const valueText = formatFixed(value, step === 'ph' ? 1 : 0);
   const dropUnit = value === 1 ? 'drop' : 'drops';
   const unit = isDropCount ? dropUnit : getReadingUnit(step, settings.tempUnit);
@@ -59,75 +40,53 @@ export function Counter({ wizard, onIncrease }: Props): ReactElement {
   const valueVariant = variants[isDropCount && value >= 100 ? 1 : 0];
 
   return (
-    <View>
-      <Row gap="sm" style={isCompact ? styles.compactReadout : styles.readout}>
-        <View
-          accessible
-          role="group"
-          aria-label={isPrefilled ? `Last time, ${valueLabel}` : valueLabel}
-          style={styles.value}
+    <Row gap="sm" style={isCompact ? styles.compactReadout : styles.readout}>
+      <View
+        accessible
+        role="group"
+        aria-label={isPrefilled ? `Last time, ${valueLabel}` : valueLabel}
+        style={styles.value}
+      >
+        <AppText
+          variant={valueVariant}
+          color={isPrefilled ? 'textSecondary' : 'textPrimary'}
+          isNumeric
+          style={styles.digits}
         >
-          <AppText
-            variant={valueVariant}
-            color={isPrefilled ? 'textSecondary' : 'textPrimary'}
-            isNumeric
-            style={styles.digits}
-          >
-            {valueText}
-          </AppText>
-          <View style={valueVariant === 'counter' ? styles.unit : styles.compactUnit}>
-            {isPrefilled && (
-              <AppText variant="captionStrong" color="high" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-                Last time
-              </AppText>
-            )}
-            {unit !== '' && (
-              <AppText
-                variant={isCompact ? 'bodyStrong' : 'heading'}
-                color="textSecondary"
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              >
-                {unit}
-              </AppText>
-            )}
-          </View>
-        </View>
-        {isPrefilled && isDropCount ? (
-          <Touchable onPress={() => dispatch(countReset())} style={styles.resetButton}>
+          {valueText}
+        </AppText>
+        <View style={valueVariant === 'counter' ? styles.unit : styles.compactUnit}>
+          {isPrefilled && (
+            <AppText variant="captionStrong" color="high" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              Last time
+            </AppText>
+          )}
+          {unit !== '' && (
             <AppText
-              variant={isCompact ? 'captionStrong' : 'bodyStrong'}
-              color="textOnAccent"
-              isCentered
+              variant={isCompact ? 'bodyStrong' : 'heading'}
+              color="textSecondary"
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
             >
-              Count from 0
+              {unit}
             </AppText>
-          </Touchable>
-        ) : (
-          <ReadingSummary wizard={wizard} value={value} />
-        )}
-      </Row>
-      <Row>
-        <StepperKey
-          direction="decrease"
-          fieldName={fieldName}
-          isDisabled={value <= limits.min}
-          onPress={() => dispatch(valueStepped(-1))}
-          style={styles.key}
-        />
-        <StepperKey
-          direction="increase"
-          fieldName={fieldName}
-          isEmphasized
-          isDisabled={value >= limits.max}
-          onPress={() => {
-            dispatch(valueStepped(1));
-            onIncrease();
-          }}
-          style={isDropCount ? styles.wideKey : styles.key}
-        />
-      </Row>
-    </View>
+          )}
+        </View>
+      </View>
+      {isPrefilled && isDropCount ? (
+        <Touchable onPress={() => dispatch(countReset())} style={styles.resetButton}>
+          <AppText
+            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+            color="textOnAccent"
+            isCentered
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
+            Count from 0
+          </AppText>
+        </Touchable>
+      ) : (
+        <ReadingSummary wizard={wizard} value={value} />
+      )}
+    </Row>
   );
 }
 
@@ -180,6 +139,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.medium,
     backgroundColor: colors.high,
   },
-  key: { flex: 1, padding: spacing.sm },
-  wideKey: { flex: 2, padding: spacing.sm },
 });

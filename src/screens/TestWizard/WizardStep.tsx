@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import { View, type ScrollViewInstance } from 'react-native';
 import { getTestSteps } from '../../chemistry/testSteps';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -13,6 +13,7 @@ import { sampleSizeChanged } from '../../store/draft/draftSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { useIsCompact } from '../../theme/layout';
 import { Counter } from './Counter';
+import { CounterKeys } from './CounterKeys';
 import { useDropAnimation } from './FallingDrop';
 import { InstructionCard } from './InstructionCard';
 import { QuestionSheet } from './QuestionSheet';
@@ -57,7 +58,10 @@ export function WizardStep({ wizard }: { wizard: WizardState }): ReactElement {
       }
       footer={
         <>
-          <Counter key={step} wizard={wizard} onIncrease={releaseDrop} />
+          <View>
+            <Counter key={step} wizard={wizard} />
+            <CounterKeys wizard={wizard} onIncrease={releaseDrop} />
+          </View>
           <Row>
             <Button
               label={isCorrection ? 'Cancel' : 'Back'}

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
-import { formatRelativeDateTime } from '../../formatting/dates';
+import { formatShortDateTime } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import { OFF_SCALE_LABEL } from '../../formatting/readings';
 import { capitalizeFirst } from '../../formatting/text';
@@ -60,7 +60,7 @@ export function TrendCard({
         <Row isSpread>
           <Row gap="xs">
             <AppText variant="captionStrong" color="accent">
-              {capitalizeFirst(formatRelativeDateTime(selectedPoint.timeMs, nowMs))}
+              {capitalizeFirst(formatShortDateTime(selectedPoint.timeMs, nowMs))}
             </AppText>
             <Icon name="forward" color="accent" size={14} />
           </Row>

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { cardStyles } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { formatRelativeDateTime } from '../../formatting/dates';
+import { formatShortDateTime } from '../../formatting/dates';
 import { BAND_LABELS, formatLsi } from '../../formatting/readings';
 import { formatRecordKind, formatRecordSummary } from '../../formatting/records';
 import { capitalizeFirst, joinParts } from '../../formatting/text';
@@ -37,7 +37,7 @@ interface Props {
 export function RecordRow({ record, onDelete }: Props): ReactElement {
   const navigation = useRootNavigation();
   const isCompact = useIsCompact();
-  const dateText = capitalizeFirst(formatRelativeDateTime(record.createdAt, useCurrentMinuteMs()));
+  const dateText = capitalizeFirst(formatShortDateTime(record.createdAt, useCurrentMinuteMs()));
   const test = record.type === 'test' ? record : null;
   const retestNumber = useAppSelector(
     (state) => selectTestChain(state, test?.parentSessionId ?? null).length,
