@@ -13,7 +13,6 @@ interface Props {
   record: HistoryRecord;
   /** The timestamp of the item above, which decides whether a month heading is due. */
   previousCreatedAt: string | undefined;
-  isSwipeable: boolean;
   onDelete: (record: HistoryRecord) => void;
 }
 
@@ -21,14 +20,12 @@ interface Props {
 export const HistoryItem = memo(function HistoryItem({
   record,
   previousCreatedAt,
-  isSwipeable,
   onDelete,
 }: Props): ReactElement {
   const nowMs = useCurrentMinuteMs();
   const startsMonth =
     previousCreatedAt === undefined || !isSameMonth(previousCreatedAt, record.createdAt);
   const requestDeletion = (): void => onDelete(record);
-  const row = <RecordRow record={record} onDelete={requestDeletion} />;
 
   return (
     <View style={styles.item}>
@@ -37,7 +34,9 @@ export const HistoryItem = memo(function HistoryItem({
           {formatMonth(record.createdAt, nowMs)}
         </AppText>
       )}
-      {isSwipeable ? <SwipeToDelete onDelete={requestDeletion}>{row}</SwipeToDelete> : row}
+      <SwipeToDelete onDelete={requestDeletion}>
+        <RecordRow record={record} onDelete={requestDeletion} />
+      </SwipeToDelete>
     </View>
   );
 });

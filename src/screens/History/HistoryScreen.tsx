@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Emblem } from '../../components/Emblem';
 import { HeroCard } from '../../components/HeroCard';
@@ -12,8 +12,6 @@ import { HistoryItem } from './HistoryItem';
 export function HistoryScreen(): ReactElement {
   const records = useAppSelector(selectRecords);
   const [recordToDelete, setRecordToDelete] = useState<HistoryRecord | null>(null);
-  // Gesture handlers cost more than the rows themselves, so the first frame goes without them.
-  const isSwipeable = useDeferredValue(true, false);
 
   return (
     <>
@@ -23,7 +21,6 @@ export function HistoryScreen(): ReactElement {
           <HistoryItem
             record={item}
             previousCreatedAt={records[index - 1]?.createdAt}
-            isSwipeable={isSwipeable}
             onDelete={setRecordToDelete}
           />
         )}
@@ -34,7 +31,9 @@ export function HistoryScreen(): ReactElement {
             body="Every test you finish is saved here, on this phone."
           />
         }
-        initialNumToRender={8}
+        // A swipeable row is slow to mount, so small batches keep the first frame and scrolling quick.
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
         windowSize={5}
         contentContainerStyle={styles.content}
       />
