@@ -45,8 +45,11 @@ const failWrites: StateOpener = (app) =>
 
 const failRendering: StateOpener = (app) =>
   app.page.evaluate((message) => {
-    Number.prototype.toFixed = () => {
-      throw new Error(message);
+    const { toFixed } = Number.prototype;
+    // Setup formats a whole number. The renderer formats colors with decimals, and must keep working.
+    Number.prototype.toFixed = function (digitCount) {
+      if (digitCount === 0) throw new Error(message);
+      return toFixed.call(this, digitCount);
     };
   }, INJECTED_ERROR_MESSAGE);
 

@@ -32,5 +32,5 @@ export function HeroCard({ illustration, title, body, color }: Props): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  title: { marginTop: spacing.sm },
+  title: { maxWidth: 290, marginTop: spacing.sm },
 });

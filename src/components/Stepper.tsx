@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { clampToRange, roundToStep, type Range } from '../chemistry/numbers';
 import { formatNumber } from '../formatting/numbers';
 import { useIsCompact } from '../theme/layout';
+import type { TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 import { Row } from './Row';
 import { StepperKey } from './StepperKey';
@@ -20,6 +21,12 @@ interface Props {
   holdIncrement?: number;
   formatValue?: (value: number) => string;
   onChange: (value: number) => void;
+}
+
+/** Returns the largest size at which `valueText` fits between the keys. */
+function getValueVariant(valueText: string, isCompact: boolean): TextVariant {
+  if (isCompact) return valueText.length > 3 ? 'title' : 'figure';
+  return valueText.length > 2 ? 'figure' : 'score';
 }
 
 /** A number between its − and + keys. */
@@ -52,7 +59,7 @@ export function Stepper({
       />
       <View accessible style={styles.value}>
         <AppText
-          variant={isCompact && valueText.length > 3 ? 'title' : 'figure'}
+          variant={getValueVariant(valueText, isCompact)}
           isCentered
           isNumeric
           maxFontSizeMultiplier={1.1}
