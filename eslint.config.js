@@ -37,6 +37,7 @@ const DATE_FNS_ROOT_IMPORT = {
   regex: '^date-fns$',
   message: 'Import date-fns by subpath: Metro does not tree-shake.',
 };
+const COMMON_PATTERNS = [DEV_IMPORTS, ADAPTER_IMPORTS, DATE_FNS_ROOT_IMPORT];
 const PACKAGE_IMPORTS = { regex: '^[^.]', message: 'src/chemistry imports no package.' };
 
 function createImportRule([layer, allowedLayers]) {
@@ -44,9 +45,7 @@ function createImportRule([layer, allowedLayers]) {
     (name) => name !== layer && !allowedLayers.includes(name),
   );
   const patterns = [
-    DEV_IMPORTS,
-    ADAPTER_IMPORTS,
-    DATE_FNS_ROOT_IMPORT,
+    ...COMMON_PATTERNS,
     ...(layer === 'chemistry' ? [PACKAGE_IMPORTS] : []),
     ...forbiddenLayers.map((name) => ({
       regex: `^(\\.\\./)+${name}/`,
@@ -106,7 +105,7 @@ module.exports = defineConfig(
   {
     files: ['src/*.tsx'],
     ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ADAPTER_IMPORTS] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: COMMON_PATTERNS }] },
   },
   Object.entries(ALLOWED_IMPORTS).map(createImportRule),
 );

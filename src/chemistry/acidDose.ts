@@ -6,7 +6,7 @@ import type { Settings } from './settings';
 import { ML_PER_FL_OZ } from './units';
 
 /** The lowest pH that the staged amount of any acid dose may be predicted to leave. */
-export const MIN_PREDICTED_PH = 7.1;
+const MIN_PREDICTED_PH = 7.1;
 /** The top of the comparator. A higher entry means only that the true pH is above this. */
 const MAX_COMPARATOR_PH = 8.0;
 const MURIATIC_ACID_CAP_ML_PER_GAL = ML_PER_FL_OZ / 100;

@@ -13,7 +13,7 @@ export const DOSE_PARAMETERS = ['FC', 'BR', 'TA', 'pH', 'CH', 'NaBr'] as const;
 export type DoseParameter = (typeof DOSE_PARAMETERS)[number];
 
 export const DOSE_STATUSES = ['recommended', 'blocked', 'deferred', 'applied', 'skipped'] as const;
-export type DoseStatus = (typeof DOSE_STATUSES)[number];
+type DoseStatus = (typeof DOSE_STATUSES)[number];
 
 export const GATE_REASONS = [
   'ph_too_low_for_sanitizer',

@@ -4,6 +4,7 @@
  */
 import { interpolateLinearly } from './numbers';
 import { DEFAULT_CH_PPM, type Readings } from './readings';
+import { convertFromFahrenheit } from './units';
 
 const ALKALINITY_PPM_PER_EQUIVALENT = 50_043;
 const CALCIUM_PPM_PER_MOLE = 100_087;
@@ -31,7 +32,7 @@ const PH_SEARCH_RANGE = { min: 3, max: 11 };
 const PH_TOLERANCE = 1e-4;
 
 function calculateConstant([a, b, c, d, e]: LogKCoefficients, tempF: number): number {
-  const tempK = ((tempF - 32) * 5) / 9 + 273.15;
+  const tempK = convertFromFahrenheit(tempF, 'C') + 273.15;
   return 10 ** (a + b * tempK + c / tempK + d * Math.log10(tempK) + e / tempK ** 2);
 }
 

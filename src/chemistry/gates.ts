@@ -1,4 +1,4 @@
-/** The safety gates. Each function lists its rules by priority, so blocked wins over deferred. */
+/** The safety gates. Each function lists its rules by precedence: blocked, then deferred. */
 import type { Gate } from './dose';
 import { hasDissolvedCarbon } from './equilibrium';
 import { isInRange } from './numbers';
@@ -7,7 +7,7 @@ import type { Targets } from './targets';
 
 export const MIN_PH_FOR_SANITIZER = 7.0;
 export const MIN_PH_FOR_ACID = 7.2;
-export const MIN_CORRECTED_TA_PPM = 40;
+const MIN_CORRECTED_TA_PPM = 40;
 /** Above this sanitizer level, phenol red reads pH falsely high. */
 export const MAX_SANITIZER_FOR_PH_TEST_PPM = 10;
 

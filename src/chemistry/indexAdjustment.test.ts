@@ -37,6 +37,6 @@ it('lowers a reading when the index is scaling', () => {
   });
 });
 
-it('names no reading when only unmeasured calcium has room', () => {
+it('returns no change when only unmeasured calcium could improve the index', () => {
   expect(findAdjustment({ tempF: 60, ph: 7.6, taPpm: 80, chPpm: null }).change).toBeNull();
 });

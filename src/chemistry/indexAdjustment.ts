@@ -10,7 +10,7 @@ type IndexParameter = (typeof INDEX_PARAMETERS)[number];
 
 export interface IndexAdjustment {
   direction: 'increase' | 'decrease';
-  /** Null when no reading has room left within its target range. */
+  /** Null when no value within the target ranges improves the index. */
   change: { parameter: IndexParameter; targetValue: number } | null;
 }
 

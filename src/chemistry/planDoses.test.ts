@@ -68,7 +68,7 @@ describe('planDoses', () => {
     ]);
   });
 
-  it('names no stall once the treatment is finished', () => {
+  it('diagnoses no stall once the treatment is finished', () => {
     const cycle = {
       before: buildReadings({ taPpm: 20 }),
       after: buildReadings(),

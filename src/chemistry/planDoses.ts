@@ -13,7 +13,7 @@ export interface DosePlan {
   doses: PlannedDose[];
   /** How the jets run for every dose of the plan. */
   isAerationOn: boolean;
-  /** Aeration is a step of its own, because pH leaves no room for the acid that alkalinity needs. */
+  /** Aeration is a step of its own, because pH is too low for the acid that alkalinity needs. */
   isAerationRequired: boolean;
   advice: Advice[];
 }
@@ -65,7 +65,7 @@ function moveRequiredDoseFirst(doses: PlannedDose[]): PlannedDose[] {
   return [...doses.filter((dose) => dose.isRequired), ...doses.filter((dose) => !dose.isRequired)];
 }
 
-/** Aeration raises pH at constant alkalinity. That makes room for acid, but undoes a pH dose. */
+/** Aeration raises pH at constant alkalinity. That permits more acid, but undoes a pH dose. */
 function shouldRunAeration({ taPpm, ph }: Readings, { sanitizer }: Settings): boolean {
   return taPpm > TARGETS[sanitizer].alkalinity.max || ph < MIN_PH_FOR_SANITIZER;
 }

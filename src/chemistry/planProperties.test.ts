@@ -189,8 +189,9 @@ it('recommends no pH dose while alkalinity is out of target', () => {
 
 it('recommends no acid below pH 7.2 or above 10 ppm of sanitizer', () => {
   assertForAllInputs(({ readings, plan }) => {
-    if (readings.ph < 7.2 || readings.sanitizerPpm > 10)
+    if (readings.ph < 7.2 || readings.sanitizerPpm > 10) {
       expect(listPendingAcidDoses(plan)).toEqual([]);
+    }
   });
 });
 
@@ -245,8 +246,9 @@ it('gives an action or advice for out-of-target water', () => {
 
 it('gives an action or advice for an unbalanced index', () => {
   assertForAllInputs(({ readings, plan }) => {
-    if (getLsiBand(calculateLsi(readings)) !== 'balanced')
+    if (getLsiBand(calculateLsi(readings)) !== 'balanced') {
       expect(hasActionOrAdvice(plan)).toBe(true);
+    }
   });
 });
 

@@ -83,3 +83,7 @@ export function calculateChange(
 export function isAcid(chemical: Chemical): boolean {
   return chemical === 'muriatic_acid' || chemical === 'dry_acid';
 }
+
+export function isLiquid(chemical: Chemical): boolean {
+  return RATE_TABLE[chemical].gramsPerTsp === null;
+}

@@ -35,7 +35,7 @@ function isAcidIneffective(pair: CyclePair): boolean {
   return isUnaeratedAcid && after.ph >= before.ph && after.ph >= STALLED_HIGH_PH;
 }
 
-/** Acid offsets aeration by design, so a level pH is a fault only where it leaves no room for acid. */
+/** Acid offsets aeration by design, so a constant pH is a fault only at `MIN_PH_FOR_ACID` or less. */
 function isAerationIneffective(pair: CyclePair): boolean {
   const [{ before }, { after }] = pair;
   const isAerated = pair.every((cycle) => cycle.isAerationOn);
@@ -81,14 +81,12 @@ function diagnoseAlkalinity(cycles: TreatmentCycle[]): StallCause | null {
  * Returns the likely cause when `cycles`, oldest first, show no progress. `isAerationOn` is the
  * setting of the next cycle, which selects the fault of the jets that can affect it.
  */
-export function diagnoseStall(
-  cycles: TreatmentCycle[],
-  isAerationOn: boolean = cycles[cycles.length - 1]?.isAerationOn ?? false,
-): StallCause | null {
+export function diagnoseStall(cycles: TreatmentCycle[], isAerationOn: boolean): StallCause | null {
   const alkalinityCause = diagnoseAlkalinity(cycles);
   const jetsCause = diagnoseJets(cycles, isAerationOn);
   // Weak aeration permits only small acid doses. They round down, which explains an undershoot.
-  if (jetsCause === 'weak_aeration' && alkalinityCause === 'alkalinity_undershoot')
+  if (jetsCause === 'weak_aeration' && alkalinityCause === 'alkalinity_undershoot') {
     return jetsCause;
+  }
   return alkalinityCause ?? jetsCause;
 }

@@ -3,7 +3,7 @@ import { calculateChange } from './rateTable';
 import type { Settings } from './settings';
 
 export const MAX_WATER_AGE_DAYS = 90;
-/** The CYA level at which dichlor gives way to liquid chlorine. */
+/** The CYA level at which liquid chlorine replaces dichlor. */
 export const DICHLOR_SWITCH_CYA_PPM = 30;
 
 const GALLONS_PER_BATHER = 3;

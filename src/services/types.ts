@@ -21,7 +21,7 @@ export interface ScheduledNotification {
   body: string;
 }
 
-export interface ScheduledReminder extends ScheduledNotification {
+interface ScheduledReminder extends ScheduledNotification {
   id: string;
   isWeekly: boolean;
 }

@@ -4,6 +4,7 @@ import { Partition } from './Partition';
 import type { StoredItems } from './readItems';
 import { runAllInOrder } from './runAllInOrder';
 import type { HistoryRecord } from './schemas/records';
+import { compareNewestFirst } from './timestamps';
 import type { LoadProblem } from './types';
 
 /**
@@ -30,7 +31,7 @@ export class StoredHistory {
     this.problems = this.partitions.flatMap(({ problems }) => problems);
     this.isUpToDate = !this.partitions.some(({ needsRepair }) => needsRepair);
 
-    // A record that was saved while its partition was locked has a second copy. The newer one wins.
+    // A record saved while its partition was locked has a second copy. The newer one is loaded.
     const recordById = new Map<string, HistoryRecord>();
     for (const partition of this.partitions) {
       for (const record of partition.records) {
@@ -111,13 +112,6 @@ export class StoredHistory {
     }
     return partition;
   }
-}
-
-function compareNewestFirst(first: HistoryRecord, second: HistoryRecord): number {
-  if (first.createdAt === second.createdAt) {
-    return 0;
-  }
-  return first.createdAt > second.createdAt ? -1 : 1;
 }
 
 function yieldToEventLoop(): Promise<void> {

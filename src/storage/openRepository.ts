@@ -39,7 +39,7 @@ function createRepository(storage: KeyValueStorage, loadedData: StoredData | nul
   }
 
   /**
-   * Keys that outlast a failed erase are read, so that a save replaces them. Keys that the launch
+   * Keys left by a failed erase are read, so that a save replaces them. Keys that the launch
    * could not list hold data that the caller never received, so they are locked.
    */
   async function discoverItems(): Promise<StoredItems> {

@@ -7,3 +7,11 @@ export function createTimestamp(timeMs: number): string {
 export function parseTimestamp(timestamp: string): number {
   return Date.parse(timestamp);
 }
+
+export function compareNewestFirst(
+  first: { createdAt: string },
+  second: { createdAt: string },
+): number {
+  if (first.createdAt === second.createdAt) return 0;
+  return first.createdAt > second.createdAt ? -1 : 1;
+}

@@ -57,12 +57,15 @@ it('signs only with a key from the environment', () => {
   expect(buildScript).not.toMatch(/Password\s+(?!System\.getenv)/);
 });
 
-it('agrees with app.json and package.json on name, id and version', () => {
+it('agrees with app.json on the name', () => {
   const { string } = readXml(`${MAIN_DIRECTORY}/res/values/strings.xml`).resources[0];
   const activitySource = readText(`${MAIN_DIRECTORY}/java/com/dropwise/app/MainActivity.kt`);
 
   expect(string).toContainEqual({ name: 'app_name', '#text': appJson.displayName });
   expect(activitySource).toContain(`getMainComponentName(): String = "${appJson.name}"`);
+});
+
+it("has the application id and package.json's version", () => {
   expect(buildScript).toContain('applicationId "com.dropwise.app"');
   expect(buildScript).toContain('versionName packageJson.version');
 });

@@ -35,7 +35,13 @@ it("launches on the theme's background color", () => {
   const { red, green, blue } = colorSet.colors[0].color.components;
 
   expect(`#${red}${green}${blue}`.replaceAll('0x', '')).toBe(colors.background);
+});
+
+it('forces the dark interface style', () => {
   expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
+});
+
+it('copies the launch storyboard', () => {
   expect(resourceNames).toContain(`${infoPlist.UILaunchStoryboardName}.storyboard`);
 });
 

@@ -27,7 +27,7 @@ function closeOpenPlan(record: HistoryRecord, nowMs: number): HistoryRecord {
   return isOpen ? { ...record, hasMissingDoses: true } : record;
 }
 
-/** The newer copy wins. At equal `updatedAt`, `candidate` wins only if it is more complete. */
+/** Returns whether `candidate` is newer than `current`, or equally new and more complete. */
 function shouldReplace(current: HistoryRecord, candidate: HistoryRecord): boolean {
   // An imported copy of a test, made from a CSV export, has none of its doses.
   if (candidate.type === 'imported') {

@@ -17,7 +17,7 @@ function createNamePattern(keywords: string, qualifiers?: string): RegExp {
   return new RegExp(`^${anyWords}(?:${keywords})${anyWords}$`);
 }
 
-/** The first match wins. Names are reduced to lowercase letters beforehand. */
+/** The first match applies. Names are reduced to lowercase letters beforehand. */
 const NAME_PATTERNS = {
   date: createNamePattern(
     'date|timestamp|when|logged|created',

@@ -74,8 +74,9 @@ export function* parseTestLog(
     splitDataRows(text, header.delimiter, header.rowNumber),
   );
   if (isFailure(rows)) return rows;
-  if (hasLeadingShortYear(rows.map((row) => getDateText(row, header))))
+  if (hasLeadingShortYear(rows.map((row) => getDateText(row, header)))) {
     return { failure: 'ambiguous_year' };
+  }
 
   const datedRows: DatedRow[] = [];
   const dateParsing = visitInChunks(rows, (row) => {

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 import { roundToStep } from '../../chemistry/numbers';
-import { CHEMICALS, RATE_TABLE, type Chemical } from '../../chemistry/rateTable';
+import { CHEMICALS, isLiquid, type Chemical } from '../../chemistry/rateTable';
 import type { Settings } from '../../chemistry/settings';
 import {
   READING_FIELDS,
@@ -50,7 +50,7 @@ function createReadingColumns(step: TestStep, { tempUnit }: Settings): Column[] 
 }
 
 function createDoseColumn(chemical: Chemical): Column {
-  const unit = RATE_TABLE[chemical].gramsPerTsp === null ? 'mL' : 'g';
+  const unit = isLiquid(chemical) ? 'mL' : 'g';
   return {
     header: `${CHEMICAL_NAMES[chemical]} added (${unit})`,
     getCell(record) {
