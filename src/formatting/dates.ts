@@ -20,6 +20,11 @@ export function formatDate(instant: Instant, nowMs: number): string {
   return isSameYear(instant, nowMs) ? formatMonthDay(instant) : format(instant, 'MMM d, yyyy');
 }
 
+/** "Jan 6, 2027, 6:42 PM" */
+export function formatFullDateTime(instant: Instant): string {
+  return format(instant, 'MMM d, yyyy, h:mm a');
+}
+
 /** "January", with the year when it is not the current one. */
 export function formatMonth(instant: Instant, nowMs: number): string {
   return format(instant, isSameYear(instant, nowMs) ? 'MMMM' : 'MMMM yyyy');

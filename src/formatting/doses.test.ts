@@ -4,6 +4,7 @@ import {
   formatDoseLimit,
   formatDoseOutcome,
   formatDoseTarget,
+  formatDoseTitle,
   formatExpectedReading,
 } from './doses';
 
@@ -51,4 +52,10 @@ it('says that the reading is close enough when a liquid rounds to 0 mL', () => {
     label: 'No dose needed',
     detail: 'The reading is close enough',
   });
+});
+
+it('gives the two acid doses of a plan different titles', () => {
+  const { doses } = buildTest({ values: { alkalinity: 15, ph: 8 } });
+
+  expect(doses.map(formatDoseTitle)).toEqual(['Muriatic acid', 'Muriatic acid for pH']);
 });

@@ -1,11 +1,13 @@
 import { convertToDisplayUnits, isMeasurable } from '../chemistry/displayUnits';
 import type { DoseLimit, DoseParameter, GateReason, PlannedDose } from '../chemistry/dose';
 import { roundToStep } from '../chemistry/numbers';
+import { isAcid } from '../chemistry/rateTable';
 import { TITRATION_PPM_PER_DROP } from '../chemistry/readings';
 import type { VolumeUnit } from '../chemistry/settings';
 import { getAppliedDisplayUnits } from '../storage/appliedAmount';
 import type { Dose } from '../storage/schemas/dose';
 import { formatAmount, formatDualAmount } from './amounts';
+import { CHEMICAL_NAMES } from './chemicals';
 import { formatTime } from './dates';
 import { formatFixed, formatNumber } from './numbers';
 
@@ -64,6 +66,12 @@ export function formatDoseLimit(dose: PlannedDose, volumeUnit: VolumeUnit): stri
 
 export function formatAppliedAmount(dose: Dose, volumeUnit: VolumeUnit): string {
   return formatAmount(getAppliedDisplayUnits(dose), volumeUnit);
+}
+
+/** A plan can hold two doses of one acid, so the gated one for pH says what it is for. */
+export function formatDoseTitle({ chemical, parameter, reason }: PlannedDose): string {
+  const name = CHEMICAL_NAMES[chemical];
+  return isAcid(chemical) && parameter === 'pH' && reason !== null ? `${name} for pH` : name;
 }
 
 export type DoseOutcomeKind = Exclude<Dose['status'], 'recommended'> | 'not_applied' | 'negligible';

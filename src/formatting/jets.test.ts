@@ -1,4 +1,4 @@
-import { buildSoak, buildTest, buildWaterChange } from '../../test/builders';
+import { applyAllDoses, buildSoak, buildTest, buildWaterChange } from '../../test/builders';
 import { LOW_SANITIZER, LOW_SANITIZER_HIGH_PH } from '../../test/scenarios';
 import { formatAerationDuration, formatJetsInstruction, formatNextAction } from './jets';
 
@@ -23,4 +23,10 @@ it.each([
   ['Add the second half', buildWaterChange({ settings: { sanitizer: 'bromine' } })],
 ])('says "%s" after the first dose', (expectedText, record) => {
   expect(formatNextAction({ doses: record.doses.slice(1) })).toBe(expectedText);
+});
+
+it('asks for a first test after the bromide reserve', () => {
+  const fill = applyAllDoses(buildWaterChange({ settings: { sanitizer: 'bromine' } }));
+
+  expect(formatNextAction(fill)).toBe('Time to test your water');
 });

@@ -22,11 +22,10 @@ export function formatAerationDuration(plan: DosePlan): string {
 /** What to do once the timer of `plan` has ended. */
 export function formatNextAction({ doses }: DosePlan): string {
   const nextDose = doses.find(isDosePending);
-  if (!nextDose) return 'Time to re-test your water';
+  const isBromideReserve = doses.some(({ parameter }) => parameter === 'NaBr');
+  if (!nextDose) return `Time to ${isBromideReserve ? 'test' : 're-test'} your water`;
   if (!nextDose.isSecondHalf) return 'Add the next dose, or re-test';
-  return nextDose.parameter === 'NaBr'
-    ? 'Add the second half'
-    : 'Add the second half, or do a quick check';
+  return isBromideReserve ? 'Add the second half' : 'Add the second half, or do a quick check';
 }
 
 export function formatTimerNotification(plan: DosePlan): Message {

@@ -3,7 +3,8 @@ import type { MeasurementRecord } from '../storage/schemas/records';
 import { formatReading, SANITIZER_NAMES } from './readings';
 import type { Message } from './text';
 
-export type VerdictExpiry = 'timeout' | 'treated' | 'bathed' | 'water_changed' | 'superseded';
+export type VerdictExpiry =
+  'timeout' | 'treated' | 'bathed' | 'water_changed' | 'sanitizer_changed' | 'superseded';
 
 export interface Verdict extends Message {
   kind: 'safe' | 'unsafe' | 'expired';
@@ -16,6 +17,10 @@ const EXPIRY_MESSAGES: Record<VerdictExpiry, Message> = {
   water_changed: {
     title: 'Test before you soak',
     body: 'The water has been changed since this test.',
+  },
+  sanitizer_changed: {
+    title: 'Test before you soak',
+    body: 'You have changed sanitizer since this test.',
   },
   superseded: { title: 'An earlier test', body: 'There are newer readings than these.' },
 };

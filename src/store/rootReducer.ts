@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { draftReducer } from './draft/draftSlice';
+import { deletedDoseReducer } from './history/deletedDoseSlice';
 import { historyReducer } from './history/historySlice';
 import { preferencesReducer } from './preferencesSlice';
 import { settingsReducer } from './settingsSlice';
@@ -12,6 +13,7 @@ const combinedReducer = combineReducers({
   settings: settingsReducer,
   preferences: preferencesReducer,
   records: historyReducer,
+  deletedDose: deletedDoseReducer,
   draft: draftReducer,
   timer: timerReducer,
   notificationStatus: notificationStatusReducer,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   applyAllDoses,
+  buildSettings,
   buildSoak,
   buildTest,
   buildTimestamp,
@@ -30,7 +31,10 @@ import {
 import { reloadData } from '../../../test/storageHelpers';
 
 async function openPlan(values, settings = {}) {
-  const services = await renderApp({ records: [buildTest({ values, settings })] });
+  const services = await renderApp({
+    settings: buildSettings(settings),
+    records: [buildTest({ values, settings })],
+  });
   await pressButtons(/^Tested/, 'See dose plan');
   return services;
 }

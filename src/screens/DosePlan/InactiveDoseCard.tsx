@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { DoseOutcomeHeader } from '../../components/DoseHeader';
 import { Row } from '../../components/Row';
 import { CHEMICAL_NAMES } from '../../formatting/chemicals';
-import { formatDoseOutcome } from '../../formatting/doses';
+import { formatDoseOutcome, formatDoseTitle } from '../../formatting/doses';
 import { lowercaseFirst } from '../../formatting/text';
 import type { Dose } from '../../storage/schemas/dose';
 import { useAppDispatch } from '../../store/hooks';
@@ -35,7 +35,10 @@ export function InactiveDoseCard({ dose, volumeUnit, isReadOnly }: Props): React
 
   return (
     <Card role="group" aria-label={name} style={dose.reason !== null && styles.gatedCard}>
-      <DoseOutcomeHeader title={name} outcome={formatDoseOutcome(dose, volumeUnit)} />
+      <DoseOutcomeHeader
+        title={formatDoseTitle(dose)}
+        outcome={formatDoseOutcome(dose, volumeUnit)}
+      />
       {!isReadOnly && dose.status === 'skipped' && (
         <Button label="Undo" icon="undo" variant="secondary" onPress={revertDose} />
       )}

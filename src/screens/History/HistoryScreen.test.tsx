@@ -67,7 +67,7 @@ it('mounts only the first rows of a long history', async () => {
 
 describe('deleting', () => {
   it.each([
-    ['Delete all 2 tests', []],
+    ['Delete both tests', []],
     ['Delete only this test', [{ id: 'retest', parentSessionId: null }]],
     ['Cancel', [{ id: 'retest', parentSessionId: 'parent' }, { id: 'parent' }]],
   ])('a parent with "%s" leaves %j', async (answer, expectedRecords) => {

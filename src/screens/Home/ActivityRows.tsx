@@ -49,16 +49,29 @@ export function ActivityRows(): ReactElement {
 
 function OpenPlanRow({ record }: { record: PlanRecord }): ReactElement | null {
   const navigation = useRootNavigation();
-  const isOpen = usePlanLock(record) === null;
+  const lock = usePlanLock(record);
+  const isNewest = useAppSelector((state) => state.records[0] === record);
   const [nextDose] = getDoseQueue(record);
-  if (!isOpen || !(nextDose || isAerationPending(record))) return null;
+  const openPlan = (): void => navigation.navigate('DosePlan', { recordId: record.id });
+
+  if (isNewest && (lock === 'setup_changed' || lock === 'borates_changed')) {
+    return (
+      <ListRow
+        icon="lock"
+        title="Dose plan closed"
+        subtitle="Its amounts no longer fit your spa"
+        onPress={openPlan}
+      />
+    );
+  }
+  if (lock !== null || !(nextDose || isAerationPending(record))) return null;
 
   return (
     <ListRow
       icon="file"
       title="Open dose plan"
       subtitle={`Next: ${nextDose ? lowercaseFirst(CHEMICAL_NAMES[nextDose.chemical]) : 'raise pH with air'}`}
-      onPress={() => navigation.navigate('DosePlan', { recordId: record.id })}
+      onPress={openPlan}
     />
   );
 }

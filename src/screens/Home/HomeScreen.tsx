@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../routes/types';
 import { colors } from '../../theme/colors';
 import { radii, spacing, targetSizes, useIsCompact } from '../../theme/layout';
 import { DichlorNotice } from '../shared/DichlorNotice';
+import { FutureDateNotice } from '../shared/FutureDateNotice';
 import { useTestLauncher } from '../shared/useTestLauncher';
 import { ActivityRows } from './ActivityRows';
 import { ReadingTiles } from './ReadingTiles';
@@ -67,6 +68,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen header={header} footer={footer}>
+      <FutureDateNotice />
       <ActivityRows />
       <StatusCard />
       <DichlorNotice />

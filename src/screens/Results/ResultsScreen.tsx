@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { isTreatmentFinished } from '../../chemistry/planDoses';
-import { Button } from '../../components/Button';
 import { Emblem } from '../../components/Emblem';
 import { HeroCard } from '../../components/HeroCard';
 import { Notice } from '../../components/Notice';
@@ -23,6 +22,7 @@ import { ReadingsCard } from '../shared/ReadingsCard';
 import { useTestLauncher } from '../shared/useTestLauncher';
 import { VERDICT_APPEARANCE } from '../shared/verdictAppearance';
 import { IndexGauge } from './IndexGauge';
+import { NextStepButton } from './NextStepButton';
 
 export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactElement | null {
   const record = useAppSelector((state) => selectRecord(state, route.params.recordId));
@@ -38,7 +38,6 @@ function Results({ record }: { record: MeasurementRecord }): ReactElement {
   const parent = useAppSelector((state) =>
     selectTest(state, record.type === 'test' ? record.parentSessionId : null),
   );
-  const hasPlan = record.type === 'test' || record.doses.length > 0 || record.advice.length > 0;
 
   return (
     <Screen
@@ -48,16 +47,7 @@ function Results({ record }: { record: MeasurementRecord }): ReactElement {
           onBack={navigation.goBack}
         />
       }
-      footer={
-        hasPlan ? (
-          <Button
-            label="See dose plan"
-            onPress={() => navigation.navigate('DosePlan', { recordId: record.id })}
-          />
-        ) : (
-          <Button label="Done" onPress={navigation.goBack} />
-        )
-      }
+      footer={<NextStepButton record={record} />}
     >
       {record.type === 'test' ? (
         <>

@@ -3,9 +3,8 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DoseOutcomeHeader } from '../../components/DoseHeader';
 import { Touchable } from '../../components/Touchable';
-import { CHEMICAL_NAMES } from '../../formatting/chemicals';
 import { formatTime } from '../../formatting/dates';
-import { formatDoseOutcome } from '../../formatting/doses';
+import { formatDoseOutcome, formatDoseTitle } from '../../formatting/doses';
 import { isDoseApplied } from '../../storage/appliedAmount';
 import type { Dose } from '../../storage/schemas/dose';
 import type { PlanRecord } from '../../storage/schemas/records';
@@ -38,7 +37,7 @@ export function DoseHistory({ record }: { record: PlanRecord }): ReactElement | 
         const header = (
           <DoseOutcomeHeader
             key={dose.id}
-            title={CHEMICAL_NAMES[dose.chemical]}
+            title={formatDoseTitle(dose)}
             outcome={formatDoseOutcome(dose, volumeUnit)}
           />
         );

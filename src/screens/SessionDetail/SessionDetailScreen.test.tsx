@@ -74,7 +74,7 @@ describe('in a chain of re-tests', () => {
   it('returns to History past the detail of every deleted test', async () => {
     await openDetail(chain);
 
-    await pressButtons(/^Today, 4:05 PM/, 'Delete', 'Delete all 2 tests');
+    await pressButtons(/^Today, 4:05 PM/, 'Delete', 'Delete both tests');
 
     expectTexts('Nothing here yet');
   });

@@ -23,6 +23,7 @@ export function DeleteSheet({ record, onClose }: Props): ReactElement {
   const kind = lowercaseFirst(formatRecordKind(record));
   const consequence =
     retestCount > 0 ? `has ${formatCount(retestCount, 're-test')}` : 'will leave your history';
+  const quantifier = retestCount === 1 ? 'both' : `all ${retestCount + 1}`;
 
   function confirmDeletion(includesRetests: boolean): void {
     onClose();
@@ -37,7 +38,7 @@ export function DeleteSheet({ record, onClose }: Props): ReactElement {
       actions={
         <>
           <Button
-            label={retestCount > 0 ? `Delete all ${retestCount + 1} tests` : `Delete ${kind}`}
+            label={retestCount > 0 ? `Delete ${quantifier} tests` : `Delete ${kind}`}
             variant="danger"
             onPress={() => confirmDeletion(true)}
           />

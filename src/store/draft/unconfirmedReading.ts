@@ -47,11 +47,12 @@ function selectTreatedSteps(state: RootState, parentId: string | null): TestStep
   return [...chainSteps, ...getAffectedSteps(laterDoses)];
 }
 
-/** Prefilled values are valid only while their test is the newest record and has not expired. */
+/** Prefilled values are valid only while their test is the newest record, unexpired and complete. */
 function hasPrefillExpired(state: RootState, parentId: string | null, nowMs: number): boolean {
   if (parentId === null) return false;
-  const [newestRecord] = selectRecords(state);
-  return newestRecord?.id !== parentId || hasExpired(newestRecord, nowMs);
+  const parent = selectTest(state, parentId);
+  if (!parent || parent !== selectRecords(state)[0]) return true;
+  return parent.hasMissingDoses === true || hasExpired(parent, nowMs);
 }
 
 /** Returns the first `UnconfirmedReading` of `draft`, which would be saved as `record`. */

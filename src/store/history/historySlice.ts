@@ -1,13 +1,19 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Dose } from '../../storage/schemas/dose';
 import type { HistoryRecord } from '../../storage/schemas/records';
 
 /** Adds the records, replacing any that have the same id. */
 export const recordsSaved = createAction<HistoryRecord[]>('history/recordsSaved');
 
-/** `relinkedRecords` are the surviving re-tests of the deleted records, with their new parents. */
-export const recordsDeleted = createAction<{ ids: string[]; relinkedRecords: HistoryRecord[] }>(
-  'history/recordsDeleted',
-);
+interface Deletion {
+  ids: string[];
+  /** The surviving records that the deletion changes. */
+  changedRecords: HistoryRecord[];
+  /** The last applied dose of the history, if it is among those deleted. */
+  recentDose: Dose | null;
+}
+
+export const recordsDeleted = createAction<Deletion>('history/recordsDeleted');
 
 function compareNewestFirst(first: HistoryRecord, second: HistoryRecord): number {
   if (first.createdAt === second.createdAt) return 0;
@@ -37,9 +43,9 @@ export function historyReducer(
 ): HistoryRecord[] {
   if (recordsSaved.match(action)) return upsertRecords(records, action.payload);
   if (recordsDeleted.match(action)) {
-    const { ids, relinkedRecords } = action.payload;
+    const { ids, changedRecords } = action.payload;
     const remainingRecords = records.filter((record) => !ids.includes(record.id));
-    return upsertRecords(remainingRecords, relinkedRecords);
+    return upsertRecords(remainingRecords, changedRecords);
   }
   return records;
 }

@@ -1,6 +1,16 @@
-import { buildTest, buildTimestamp, HOUR_MS } from '../../../test/builders';
-import { openTestStore } from '../../../test/openTestStore';
-import { buildTimer, listRecordIds } from '../../../test/storageHelpers';
+import {
+  applyAllDoses,
+  buildSoak,
+  buildTest,
+  buildTimestamp,
+  buildWaterChange,
+  DAY_MS,
+  HOUR_MS,
+} from '../../../test/builders';
+import { flushPromises, openTestStore } from '../../../test/openTestStore';
+import { LOW_SANITIZER } from '../../../test/scenarios';
+import { buildTimer, listRecordIds, reloadData } from '../../../test/storageHelpers';
+import { selectLastAppliedDose } from '../plan/planSelectors';
 import { selectRetests, selectTestChain } from './historySelectors';
 import { deleteRecord, saveNote } from './historyThunks';
 
@@ -42,6 +52,65 @@ describe('deleteRecord', () => {
     store.dispatch(deleteRecord('first', { includesRetests: false }));
 
     expect(store.getState().timer.sessionId).toBe('third');
+  });
+});
+
+describe('deleting the newest record', () => {
+  const recentTest = buildTest({ values: LOW_SANITIZER, createdAt: buildTimestamp(-HOUR_MS) });
+
+  async function deleteNewestRecord(...history) {
+    const store = await openTestStore({ records: history });
+    store.dispatch(deleteRecord(history[0].id, { includesRetests: false }));
+    await flushPromises();
+    return store;
+  }
+
+  it('closes only the unexpired records that its dose followed, permanently', async () => {
+    const expiredTest = buildTest({ createdAt: buildTimestamp(-DAY_MS) });
+
+    const { storage } = await deleteNewestRecord(
+      applyAllDoses(buildSoak()),
+      recentTest,
+      expiredTest,
+    );
+
+    const stored = await reloadData(storage);
+    expect(stored.records.map((test) => test.hasMissingDoses)).toEqual([true, undefined]);
+  });
+
+  it('reopens the previous plan when nothing was applied', async () => {
+    const store = await deleteNewestRecord(buildSoak(), recentTest);
+
+    expect(store.getNewestRecord()).toEqual(recentTest);
+  });
+
+  it('makes a re-test confirm the values that predate its dose', async () => {
+    const store = await deleteNewestRecord(applyAllDoses(buildSoak()), recentTest);
+
+    expect(store.submitTest({}, recentTest.id)).toEqual({
+      kind: 'expired_prefill',
+      step: 'sanitizer',
+    });
+  });
+
+  it('does not offer the bromide of a fill that was recorded twice', async () => {
+    const settings = { sanitizer: 'bromine' };
+
+    const store = await deleteNewestRecord(
+      applyAllDoses(buildWaterChange({ settings })),
+      buildWaterChange({ settings, createdAt: buildTimestamp(-DAY_MS) }),
+    );
+
+    expect(store.getNewestRecord().hasMissingDoses).toBe(true);
+  });
+
+  it.each([
+    ['remembers a dose applied now', buildTimestamp(), buildTimestamp()],
+    ['forgets a dose dated in the future', buildTimestamp(DAY_MS), undefined],
+  ])('%s', async (_name, createdAt, expectedAppliedAt) => {
+    const store = await deleteNewestRecord(applyAllDoses(buildSoak({ createdAt })));
+
+    expect(selectLastAppliedDose(store.getState())?.appliedAt).toBe(expectedAppliedAt);
   });
 });
 

@@ -1,9 +1,21 @@
+import type { Dose } from '../../storage/schemas/dose';
+import type { HistoryRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
+import { selectLastAppliedDose } from '../plan/planSelectors';
 import { clearJetsTimer } from '../timer/timerThunks';
-import type { AppThunk } from '../types';
-import { selectRecord, selectRetests, selectTest } from './historySelectors';
+import type { AppThunk, RootState } from '../types';
+import { selectRecord, selectRecords, selectRetests, selectTest } from './historySelectors';
 import { recordsDeleted } from './historySlice';
+import { markMissingDoses } from './markMissingDoses';
 import { updateRecord } from './updateRecord';
+
+/** Returns the last applied dose if it is one of `doses`. One dated after `nowMs` must delay nothing. */
+function findRecentDose(state: RootState, doses: Dose[], nowMs: number): Dose | null {
+  const dose = selectLastAppliedDose(state);
+  return dose?.appliedAt && dose.appliedAt <= createTimestamp(nowMs) && doses.includes(dose)
+    ? dose
+    : null;
+}
 
 /** Deletes a record and stops its timer. Re-tests that are kept link to the record's own parent. */
 export function deleteRecord(recordId: string, options: { includesRetests: boolean }): AppThunk {
@@ -12,14 +24,22 @@ export function deleteRecord(recordId: string, options: { includesRetests: boole
     const retests = selectRetests(state, recordId);
     const ids = options.includesRetests ? [recordId, ...retests.map(({ id }) => id)] : [recordId];
 
+    const nowMs = clock.getNowMs();
     const parentSessionId = selectTest(state, recordId)?.parentSessionId ?? null;
-    const updatedAt = createTimestamp(clock.getNowMs());
-    const relinkedRecords = retests
-      .filter((retest) => retest.parentSessionId === recordId && !ids.includes(retest.id))
-      .map((retest) => ({ ...retest, parentSessionId, updatedAt }));
+    const relinkRetest = (record: HistoryRecord): HistoryRecord =>
+      record.type === 'test' && record.parentSessionId === recordId
+        ? { ...record, parentSessionId, updatedAt: createTimestamp(nowMs) }
+        : record;
+
+    const deletedDoses = ids.flatMap((id) => selectRecord(state, id)?.doses ?? []);
+    const changedRecords = selectRecords(state).flatMap((record) => {
+      const changedRecord = markMissingDoses(relinkRetest(record), deletedDoses, nowMs);
+      return changedRecord === record || ids.includes(record.id) ? [] : changedRecord;
+    });
+    const recentDose = findRecentDose(state, deletedDoses, nowMs);
 
     if (state.timer && ids.includes(state.timer.sessionId)) dispatch(clearJetsTimer());
-    dispatch(recordsDeleted({ ids, relinkedRecords }));
+    dispatch(recordsDeleted({ ids, changedRecords, recentDose }));
   };
 }
 

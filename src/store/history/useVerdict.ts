@@ -4,6 +4,7 @@ import { isDoseApplied } from '../../storage/appliedAmount';
 import type { HistoryRecord, MeasurementRecord } from '../../storage/schemas/records';
 import { useAppSelector } from '../hooks';
 import { selectLastAppliedDose } from '../plan/planSelectors';
+import { selectSettings } from '../settingsSlice';
 import type { RootState } from '../types';
 import { hasExpired } from './expiry';
 import { selectRecords } from './historySelectors';
@@ -24,6 +25,8 @@ export function selectEventExpiry(
 ): VerdictExpiry | null {
   const newestRecord = selectRecords(state)[0] ?? record;
   if (newestRecord.id !== record.id) return EXPIRY_BY_NEWER_RECORD[newestRecord.type];
+  if (record.settingsSnapshot.sanitizer !== selectSettings(state).sanitizer)
+    return 'sanitizer_changed';
 
   const isTreated =
     record.hasMissingDoses ||

@@ -1,16 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Dose } from '../../storage/schemas/dose';
 import { selectRecords } from '../history/historySelectors';
+import type { RootState } from '../types';
 
-export const selectLastAppliedDose = createSelector([selectRecords], (records) => {
-  let lastDose: Dose | undefined;
-  for (const record of records) {
-    for (const dose of record.doses) {
-      if ((dose.appliedAt ?? '') > (lastDose?.appliedAt ?? '')) lastDose = dose;
+export const selectLastAppliedDose = createSelector(
+  [selectRecords, (state: RootState) => state.deletedDose],
+  (records, deletedDose) => {
+    let lastDose = deletedDose ?? undefined;
+    for (const record of records) {
+      for (const dose of record.doses) {
+        if ((dose.appliedAt ?? '') > (lastDose?.appliedAt ?? '')) lastDose = dose;
+      }
     }
-  }
-  return lastDose;
-});
+    return lastDose;
+  },
+);
 
 export const selectLatestWaterChange = createSelector([selectRecords], (records) =>
   records.find((record) => record.type === 'water_change'),

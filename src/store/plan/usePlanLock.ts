@@ -3,13 +3,13 @@ import type { HistoryRecord, PlanRecord } from '../../storage/schemas/records';
 import { hasExpired } from '../history/expiry';
 import { selectRecords } from '../history/historySelectors';
 import { useAppSelector } from '../hooks';
-import { selectSettings } from '../settingsSlice';
 import type { RootState } from '../types';
+import { selectChangedInput, type ChangedInput } from './changedInput';
 import { selectLatestWaterChange } from './planSelectors';
 
 /** Why a plan is read-only. A record type means that a newer record of that type exists. */
 export type PlanLock =
-  HistoryRecord['type'] | 'retest_in_progress' | 'expired' | 'missing_doses' | 'sanitizer_changed';
+  HistoryRecord['type'] | 'retest_in_progress' | 'expired' | 'missing_doses' | ChangedInput;
 
 /** The bromide reserve depends on no reading, so it stays open until the next water change. */
 function isBasedOnReadings(record: PlanRecord): boolean {
@@ -22,12 +22,6 @@ export function selectEventLock(state: RootState, record: PlanRecord): PlanLock 
     ? selectRecords(state)[0]
     : selectLatestWaterChange(state);
   if (newestRecord && newestRecord.id !== record.id) return newestRecord.type;
-  // Bromide would turn the chlorine in the water into bromine.
-  if (
-    record.type === 'water_change' &&
-    record.settingsSnapshot.sanitizer !== selectSettings(state).sanitizer
-  )
-    return 'sanitizer_changed';
   return state.draft?.parentSessionId === record.id ? 'retest_in_progress' : null;
 }
 
@@ -37,5 +31,6 @@ export function usePlanLock(record: PlanRecord): PlanLock | null {
   const isExpired = useClockSelector(
     (nowMs) => isBasedOnReadings(record) && hasExpired(record, nowMs),
   );
-  return eventLock ?? (isExpired ? 'expired' : null);
+  const changedInput = useAppSelector((state) => selectChangedInput(state, record));
+  return eventLock ?? (isExpired ? 'expired' : changedInput);
 }

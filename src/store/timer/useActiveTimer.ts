@@ -1,5 +1,5 @@
 import { READING_VALIDITY_MS } from '../../chemistry/dose';
-import { useHasElapsed } from '../../services/clockHooks';
+import { useClockSelector, useHasElapsed } from '../../services/clockHooks';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { parseTimestamp } from '../../storage/timestamps';
 import { selectPlanRecord } from '../history/historySelectors';
@@ -16,6 +16,7 @@ export function useActiveTimer(): ActiveTimer | null {
   const record = useAppSelector((state) => selectPlanRecord(state, state.timer?.sessionId ?? null));
   const endsAtMs = useAppSelector(({ timer }) => (timer ? parseTimestamp(timer.endsAt) : 0));
   const hasEnded = useHasElapsed(endsAtMs);
-  const isStale = useHasElapsed(endsAtMs + READING_VALIDITY_MS);
+  // The distance is absolute, because a timer started while the clock was ahead would never end.
+  const isStale = useClockSelector((nowMs) => Math.abs(nowMs - endsAtMs) >= READING_VALIDITY_MS);
   return record && !isStale ? { record, endsAtMs, hasEnded } : null;
 }
