@@ -139,3 +139,16 @@ it('leads to About, which has the disclaimer, kit, privacy and version but no li
   );
   expect(screen.queryByRole('link')).toBeNull();
 });
+
+it('shows no reading of the water before a fresh fill', async () => {
+  await renderApp({
+    records: [
+      buildQuickCheck(),
+      buildWaterChange({ createdAt: buildTimestamp(-HOUR_MS) }),
+      buildTest({ createdAt: buildTimestamp(-DAY_MS) }),
+    ],
+  });
+
+  expect(getButton('pH 7.5, OK')).toBeOnTheScreen();
+  expectNoText('Alkalinity');
+});

@@ -21,13 +21,14 @@ import {
 } from '../../store/history/readingPoint';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
+import { isFreshFill } from '../../store/water/waterState';
 import { radii, spacing } from '../../theme/layout';
 import { Sparkline } from './Sparkline';
 
 const TILE_STEPS = ['sanitizer', 'alkalinity', 'ph'] as const;
 const SPARKLINE_POINT_COUNT = 7;
 
-/** Returns the most recent readings of `step`, newest first. */
+/** Returns the most recent readings of `step` since the last fresh fill, newest first. */
 function collectRecentPoints(
   records: HistoryRecord[],
   step: TrendStep,
@@ -37,7 +38,7 @@ function collectRecentPoints(
   for (const record of records) {
     const point = getReadingPoint(record, step, sanitizer);
     if (point) points.push(point);
-    if (points.length === SPARKLINE_POINT_COUNT) break;
+    if (points.length === SPARKLINE_POINT_COUNT || isFreshFill(record)) break;
   }
   return points;
 }

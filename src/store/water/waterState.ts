@@ -42,7 +42,7 @@ const UNKNOWN_WATER: WaterState = {
   sanitizer: null,
 };
 
-function isFreshFill(record: HistoryRecord): boolean {
+export function isFreshFill(record: HistoryRecord): boolean {
   return record.type === 'water_change' && record.replacedFraction === 1;
 }
 
