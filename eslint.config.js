@@ -71,6 +71,7 @@ module.exports = defineConfig(
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.recommended],
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',

@@ -29,8 +29,9 @@ function createBrowserNotifications(mode: string | null): NotificationScheduler 
     requestPermission: async () => status,
     getDeliveryStatus: async () => status,
     async scheduleTimerNotification() {
-      if (mode === 'failing')
+      if (mode === 'failing') {
         throw new Error('Scheduling failed, as notifications=failing requests.');
+      }
       return 'timer';
     },
     cancelTimerNotification: resolveCall,

@@ -129,15 +129,15 @@ function createMixedHistory(
 }
 
 /** 5,000 tests at this interval span ten years. */
-const DAILY_INTERVAL_MS = 22 * millisecondsInHour;
+const TEST_INTERVAL_MS = 22 * millisecondsInHour;
 
 const SAMPLES: Record<string, (nowMs: number) => PlanRecord[]> = {
   'new-owner': () => [],
   'three-months': (nowMs) => createMixedHistory(90, 7, nowMs),
   'ten-years': (nowMs) => createMixedHistory(3650, 2, nowMs),
-  '10-tests': (nowMs) => createTests(10, DAILY_INTERVAL_MS, nowMs),
-  '500-tests': (nowMs) => createTests(500, DAILY_INTERVAL_MS, nowMs),
-  '5000-tests': (nowMs) => createTests(5000, DAILY_INTERVAL_MS, nowMs),
+  '10-tests': (nowMs) => createTests(10, TEST_INTERVAL_MS, nowMs),
+  '500-tests': (nowMs) => createTests(500, TEST_INTERVAL_MS, nowMs),
+  '5000-tests': (nowMs) => createTests(5000, TEST_INTERVAL_MS, nowMs),
 };
 
 export function createSampleData(sampleName: string, nowMs: number): PersistedData {

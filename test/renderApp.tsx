@@ -49,8 +49,9 @@ export async function pressElement(element) {
 }
 
 export async function pressButtons(...names) {
-  for (const name of names)
+  for (const name of names) {
     await pressElement(screen.getByRole('button', { name, disabled: false }));
+  }
 }
 
 export async function chooseOption(name, role = 'radio') {

@@ -13,8 +13,9 @@ export function openWith(
 ): StateOpener {
   return async (app) => {
     await app.launchApp(options);
-    for (const action of actions)
+    for (const action of actions) {
       await (typeof action === 'function' ? action(app) : app.tapControl(action));
+    }
   };
 }
 

@@ -96,6 +96,10 @@ export const TESTING_STATES: Record<string, StateOpener> = {
   'home-expired-estimate': openHistory([
     buildTest({ settings: { surface: 'basic' }, createdAt: buildTimestamp(-20 * HOUR_MS) }),
   ]),
+  'home-future-date': openHistory([buildTest({ createdAt: buildTimestamp(48 * HOUR_MS) })]),
+  'home-plan-closed': openWith({
+    data: { records: [buildTest({ values: UNBALANCED, settings: { volume: 800 } })] },
+  }),
   'home-resume': openWith({ data: { draft: buildDraft({ currentStep: 'alkalinity' }) } }),
   'home-timer-running': openPlan({ values: UNBALANCED }, 'Start jets timer', 'Home'),
   'home-timer-ended': openPlan(

@@ -78,6 +78,10 @@ export const TREATMENT_STATES: Record<string, StateOpener> = {
     'Done, re-test',
     chooseOption(/Liquid chlorine/, 'checkbox'),
   ),
+  'plan-setup-changed': openWith(
+    { data: { records: [buildTest({ values: UNBALANCED, settings: { volume: 800 } })] } },
+    /Dose plan closed/,
+  ),
   'plan-read-only': openPlan({ values: UNBALANCED, createdAt: buildTimestamp(-13 * HOUR_MS) }),
 
   'timer-air-off': openPlan(

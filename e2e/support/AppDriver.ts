@@ -111,8 +111,9 @@ export class AppDriver {
   async enterSteps(tapCounts: Record<string, number>) {
     for (const [fieldName, tapCount] of Object.entries(tapCounts)) {
       await this.page.getByRole('button', { name: `Increase ${fieldName}` }).waitFor();
-      if (tapCount > 0 && (await this.getText('Count from 0').isVisible()))
+      if (tapCount > 0 && (await this.getText('Count from 0').isVisible())) {
         await this.tapControl('Count from 0');
+      }
       await this.stepValue(fieldName, tapCount);
       await this.tapControl('Next');
     }

@@ -33,8 +33,9 @@ export function findLayoutProblems(): string[] {
         const range = document.createRange();
         range.setStart(node, word.index);
         range.setEnd(node, word.index + word[0].length);
-        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+        if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) {
           problems.push(`"${word[0]}" is split across lines`);
+        }
       }
     }
   }

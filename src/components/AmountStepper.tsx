@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { convertToDisplayUnits } from '../chemistry/displayUnits';
+import { convertToDisplayUnits, isLiquidUnits, type DisplayUnits } from '../chemistry/displayUnits';
 import { roundToStep } from '../chemistry/numbers';
 import { RATE_TABLE, type Chemical } from '../chemistry/rateTable';
 import type { VolumeUnit } from '../chemistry/settings';
@@ -47,6 +47,18 @@ function getEntryUnit(chemical: Chemical, volumeUnit: VolumeUnit): EntryUnit {
 export function getDefaultAmountBase(chemical: Chemical, volumeUnit: VolumeUnit): number {
   const { holdIncrement, basePerUnit } = getEntryUnit(chemical, volumeUnit);
   return holdIncrement * basePerUnit;
+}
+
+/** Returns the mL or grams that `units` shows in the unit of entry, with its rounding. */
+export function getDisplayedAmountBase(
+  chemical: Chemical,
+  units: DisplayUnits,
+  volumeUnit: VolumeUnit,
+): number {
+  if (volumeUnit === 'L') return isLiquidUnits(units) ? units.mL : units.grams;
+  return (
+    (isLiquidUnits(units) ? units.floz : units.tsp) * getEntryUnit(chemical, volumeUnit).basePerUnit
+  );
 }
 
 interface Props {

@@ -71,6 +71,8 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    // Yoga adds `minWidth` to the `flex` share, which would narrow the neighboring items.
+    minWidth: 0,
     minHeight: targetSizes.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { Button } from './Button';
-import { Emblem } from './Emblem';
-import { HeroCard } from './HeroCard';
+import { MessageCard } from './MessageCard';
 import { Screen } from './Screen';
 
 interface Props {
@@ -30,8 +29,8 @@ export class ErrorBoundary extends Component<Props, State> {
     if (!this.state.hasError) return this.props.children;
     return (
       <Screen footer={<Button label="Back to Home" onPress={this.clearError} />}>
-        <HeroCard
-          illustration={<Emblem icon="warning" color="low" />}
+        <MessageCard
+          icon="warning"
           color="low"
           title="Something went wrong"
           body="Your tests are still saved, and a running timer is still counting."

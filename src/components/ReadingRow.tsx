@@ -47,10 +47,12 @@ export function ReadingRow({
     <>
       <Row gap="sm">
         <View style={styles.name}>
-          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+            {name}
+          </AppText>
           {targetText !== null && <AppText variant="caption">{targetText}</AppText>}
         </View>
-        <AppText variant="heading">
+        <AppText variant="heading" maxFontSizeMultiplier={1.4}>
           {target ? formatReadingValue(step, value, tempUnit) : valueWithUnit}
         </AppText>
         {level && <Badge label={LEVEL_LABELS[level]} color={level} />}

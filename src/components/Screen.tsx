@@ -35,7 +35,11 @@ export function Screen({ header, footer, hasOwnLayout, scrollRef, children }: Pr
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+          contentContainerStyle={[
+            styles.content,
+            !header && styles.headerless,
+            !footer && { paddingBottom },
+          ]}
         >
           {children}
         </ScrollView>
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: contentColumn,
   content: { ...contentColumn, flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
+  headerless: { paddingTop: spacing.xl },
   footer: { ...contentColumn, gap: spacing.md, paddingTop: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { contentColumn, radii, spacing } from '../theme/layout';
 import { AppText } from './AppText';
@@ -23,6 +23,7 @@ interface Props {
 /** A bottom sheet, open for as long as it is rendered. iOS presents only one at a time. */
 export function Sheet({ title, body, onDismiss, actions, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const detectDoubleTap = useDoubleTapDetector();
   const offset = useSharedValue(SLIDE_DISTANCE_PT);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -37,7 +38,7 @@ export function Sheet({ title, body, onDismiss, actions, children }: Props): Rea
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+      <View style={[styles.backdrop, { paddingTop: frame.y + insets.top + spacing.xl }]}>
         <Pressable
           aria-hidden
           accessible={false}

@@ -75,6 +75,8 @@ export function StepperKey({
 
 const styles = StyleSheet.create({
   key: {
+    // Yoga adds `minWidth` to the `flex` share, which would narrow the neighboring items.
+    minWidth: 0,
     minHeight: targetSizes.counterKey,
     alignItems: 'center',
     justifyContent: 'center',

@@ -23,6 +23,7 @@ export function TabBar({ items, selectedIndex, onSelect }: Props): ReactElement 
           <Touchable
             key={name}
             role="tab"
+            accessibilityHint={`Tab ${index + 1} of ${items.length}`}
             aria-selected={index === selectedIndex}
             onPress={() => onSelect(name)}
             style={styles.tab}

@@ -22,7 +22,7 @@ it.each([
   [30, 'gal', '6 tsp · 2 tbsp · 0.13 cup · 30 g'],
   [30, 'L', '6 tsp · 2 tbsp · 0.13 cup'],
   [0.7, 'gal', '¼ tsp · <0.1 tbsp · <0.01 cup · 0.7 g'],
-  [0.5, 'gal', 'Too little for a spoon. With a scale, weigh 0.5 g.'],
+  [0.5, 'gal', 'Too little for a spoon.\nWith a scale, weigh 0.5 g.'],
 ])('details %d g, in %s, as "%s"', (grams, volumeUnit, expectedText) => {
   expect(formatSecondaryAmount(convertToDisplayUnits('cal_hypo', grams), volumeUnit)).toBe(
     expectedText,

@@ -25,7 +25,7 @@ function formatTeaspoons(tsp: number): string {
 }
 
 /** "25 mL" or "32 g" */
-export function formatMetricAmount(units: DisplayUnits): string {
+function formatMetricAmount(units: DisplayUnits): string {
   return isLiquidUnits(units)
     ? `${formatNumber(units.mL)} mL`
     : `${formatNumber(units.grams, 1)} g`;
@@ -44,15 +44,16 @@ function formatKitchenMeasure({ tsp }: GranularUnits): string {
 }
 
 /** Returns whether the amount rounds to 0 mL or 0 tsp. */
-export function isRoundedToZero(units: DisplayUnits): boolean {
+function isRoundedToZero(units: DisplayUnits): boolean {
   return (isLiquidUnits(units) ? units.mL : units.tsp) === 0;
 }
 
 /** The amount in the owner's system alone: "2 tbsp + ¼ tsp", "0.9 fl oz", "32 g" or "25 mL". */
 export function formatAmount(units: DisplayUnits, volumeUnit: VolumeUnit): string {
   if (volumeUnit === 'L') return formatMetricAmount(units);
-  if (isLiquidUnits(units))
+  if (isLiquidUnits(units)) {
     return units.floz > 0 ? formatFluidOunces(units) : formatMetricAmount(units);
+  }
   return units.tsp > 0 ? formatKitchenMeasure(units) : formatMetricAmount(units);
 }
 
@@ -74,8 +75,9 @@ export function formatPrimaryAmount(units: DisplayUnits, volumeUnit: VolumeUnit)
 /** The line under `formatPrimaryAmount`, or null where that already holds every unit. */
 export function formatSecondaryAmount(units: DisplayUnits, volumeUnit: VolumeUnit): string | null {
   if (isLiquidUnits(units)) return null;
-  if (units.tsp === 0)
-    return `Too little for a spoon. With a scale, weigh ${formatMetricAmount(units)}.`;
+  if (units.tsp === 0) {
+    return `Too little for a spoon.\nWith a scale, weigh ${formatMetricAmount(units)}.`;
+  }
   return joinParts(
     formatTeaspoons(units.tsp),
     `${formatAboveZero(units.tbsp, 1)} tbsp`,

@@ -45,8 +45,9 @@ export function formatDoseTarget(dose: PlannedDose): string {
   if (currentValue === null || targetValue === null) {
     return dose.isSecondHalf ? 'Second half' : 'First half';
   }
-  if (parameter === 'pH')
+  if (parameter === 'pH') {
     return `pH ${formatFixed(currentValue, 1)} → ${formatFixed(targetValue, 1)}`;
+  }
   return `${PARAMETER_NAMES[parameter]} ${formatNumber(currentValue, 1)} → ${formatNumber(targetValue)} ppm`;
 }
 

@@ -31,6 +31,9 @@ import { VaultNavigator } from './VaultNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** On iOS only the edge swipes back, because a wet thumb slides and History rows swipe too. */
+const SCREEN_OPTIONS = { headerShown: false, title: 'Dropwise', fullScreenGestureEnabled: false };
+
 const NAVIGATION_THEME = {
   ...DarkTheme,
   colors: {
@@ -65,7 +68,7 @@ export function RootNavigator({
       theme={NAVIGATION_THEME}
       initialState={shouldRestoreTimer && timer ? createTimerState(timer) : undefined}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, title: 'Dropwise' }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasCompletedSetup ? (
           <>
             <Stack.Screen name="Home" component={HomeScreen} />

@@ -57,7 +57,6 @@ export interface SplashScreen {
 }
 
 export interface PickedFile {
-  name: string;
   sizeBytes: number;
   /** Decodes the file as UTF-8. Invalid bytes reject or become U+FFFD, depending on the platform. */
   readText(): Promise<string>;

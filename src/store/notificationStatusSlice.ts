@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DeliveryStatus } from '../services/types';
 
 /** The outcome of the last attempt to schedule a notification. It is not persisted. */
-export type NotificationStatus = DeliveryStatus | 'failed' | 'unknown';
+type NotificationStatus = DeliveryStatus | 'failed' | 'unknown';
 
 export interface NotificationOutcome {
   status: NotificationStatus;

@@ -1,7 +1,9 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/types';
 import { openRepository } from '../storage/openRepository';
+import { hasExpired } from './history/expiry';
 import { saveState, selectPersistedData } from './persistence';
+import { deletedDoseCleared } from './preferencesSlice';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, RootState } from './types';
 
@@ -31,5 +33,12 @@ export async function openStore(services: Services): Promise<AppStore> {
     void store.dispatch(saveState());
   });
 
+  const deletedDoseAppliedAt = data.preferences.deletedDose?.appliedAt;
+  if (
+    deletedDoseAppliedAt &&
+    hasExpired({ createdAt: deletedDoseAppliedAt }, services.clock.getNowMs())
+  ) {
+    store.dispatch(deletedDoseCleared());
+  }
   return store;
 }

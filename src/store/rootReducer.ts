@@ -1,6 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { draftReducer } from './draft/draftSlice';
-import { deletedDoseReducer } from './history/deletedDoseSlice';
 import { historyReducer } from './history/historySlice';
 import { preferencesReducer } from './preferencesSlice';
 import { settingsReducer } from './settingsSlice';
@@ -13,7 +12,6 @@ const combinedReducer = combineReducers({
   settings: settingsReducer,
   preferences: preferencesReducer,
   records: historyReducer,
-  deletedDose: deletedDoseReducer,
   draft: draftReducer,
   timer: timerReducer,
   notificationStatus: notificationStatusReducer,

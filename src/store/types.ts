@@ -5,7 +5,7 @@ import type { rootReducer } from './rootReducer';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-export interface ThunkDependencies extends Services {
+interface ThunkDependencies extends Services {
   repository: Repository;
 }
 

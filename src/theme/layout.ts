@@ -17,7 +17,7 @@ export const contentColumn = {
 
 const COMPACT_WINDOW = { width: 360, height: 680 };
 
-/** Returns whether the window is small for its text size, so that decoration should give way. */
+/** Returns whether the window is small for its text size, so that decoration is omitted. */
 export function useIsCompact(): boolean {
   const { width, height, fontScale } = useWindowDimensions();
   return width / fontScale < COMPACT_WINDOW.width || height < COMPACT_WINDOW.height;

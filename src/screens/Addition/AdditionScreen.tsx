@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { CHEMICALS, RATE_TABLE, type Chemical } from '../../chemistry/rateTable';
+import { CHEMICALS, isLiquid, type Chemical } from '../../chemistry/rateTable';
 import { AmountStepper, getDefaultAmountBase } from '../../components/AmountStepper';
 import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/FormSheet';
@@ -43,7 +43,7 @@ export function AdditionScreen({ navigation }: ScreenProps<'Addition'>): ReactEl
       {chemicals.map((chemical) => (
         <ListRow
           key={chemical}
-          icon={RATE_TABLE[chemical].gramsPerTsp === null ? 'drop' : 'spoon'}
+          icon={isLiquid(chemical) ? 'drop' : 'spoon'}
           title={CHEMICAL_NAMES[chemical]}
           subtitle={PURPOSES[chemical]}
           onPress={() =>

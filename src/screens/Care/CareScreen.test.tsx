@@ -76,7 +76,7 @@ describe('after a soak', () => {
     );
   });
 
-  it('stages at most 10 ppm, and shows what is held back', async () => {
+  it('stages at most 10 ppm, and shows the excess', async () => {
     await openSoak();
     await stepValue('people', 10);
 

@@ -3,7 +3,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SANITIZER_NAMES } from '../../formatting/readings';
-import { formatReminderTime } from '../../formatting/reminders';
+import { formatReminderTime, REMINDER_MESSAGES } from '../../formatting/reminders';
 import type { ScreenProps } from '../../routes/types';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import { useAppSelector } from '../../store/hooks';
@@ -48,7 +48,7 @@ export function CareScreen({ navigation }: ScreenProps<'Care'>): ReactElement {
         title="Reminders"
         subtitle={
           nextReminder
-            ? `Next: ${nextReminder.id} ${formatReminderTime(nextReminder.timestampMs, nowMs)}`
+            ? `${REMINDER_MESSAGES[nextReminder.id].title} ${formatReminderTime(nextReminder.timestampMs, nowMs)}`
             : 'To test, clean the filter and drain'
         }
         onPress={() => navigation.navigate('Reminders')}

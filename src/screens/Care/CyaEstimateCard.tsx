@@ -6,7 +6,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
-import { selectCyaEstimatePpm } from '../../store/water/drainStatus';
+import { selectCyaEstimatePpm } from '../../store/water/cyaEstimate';
 
 export function CyaEstimateCard(): ReactElement | null {
   const cyaPpm = useAppSelector(selectCyaEstimatePpm);

@@ -23,8 +23,8 @@ export function WaterCard(): ReactElement {
   const { reason, schedule, batherCount, maxBatherCount } = useDrainStatus();
 
   return (
-    <Card>
-      <Waves height={112} />
+    <Card style={styles.card}>
+      <Waves height="58%" />
       <View style={styles.status}>
         <AppText variant="caption">
           {joinParts(
@@ -43,9 +43,7 @@ export function WaterCard(): ReactElement {
               {reason ? 'Time to change the water' : 'How old is your water?'}
             </AppText>
             <AppText color="textSecondary">
-              {reason
-                ? DRAIN_REASON_MESSAGES[reason]
-                : 'Record your last fill to see when to drain.'}
+              {reason ? DRAIN_REASON_MESSAGES[reason] : 'Record a fill to see when to drain.'}
             </AppText>
           </>
         )}
@@ -60,5 +58,6 @@ export function WaterCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
   status: { gap: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -13,7 +13,7 @@ interface Props {
   amount: string;
   detail: string | null;
   illustration: ReactNode;
-  /** The amount is not to be poured yet. */
+  /** The amount is not to be applied yet. */
   isMuted: boolean;
 }
 

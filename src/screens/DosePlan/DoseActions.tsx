@@ -70,6 +70,6 @@ export function DoseActions({ dose, phase }: { dose: Dose; phase: DosePhase }): 
 }
 
 const styles = StyleSheet.create({
-  // A text button's own padding stands in for the card's.
+  // A text button's own padding replaces the card's.
   withTextButton: { marginBottom: -spacing.md },
 });

@@ -72,7 +72,7 @@ describe('a card', () => {
     await openPlan(HIGH_ALKALINITY);
 
     expectTexts(
-      /31\.45% strength in 400 gal, at alkalinity 200 and pH 7\.8/,
+      /400 gal with 31\.45%, at alkalinity 200 and pH 7\.8/,
       /air on/,
       /needs about \d+ rounds/,
     );
@@ -129,7 +129,7 @@ describe('a card', () => {
 });
 
 describe('the wait between products', () => {
-  it('is shown on the second card before the first is poured', async () => {
+  it('is shown on the second card before the first is applied', async () => {
     await openPlan(LOW_SANITIZER_HIGH_PH);
 
     expectTexts('Add now (50%)', 'Wait until 10 minutes after the liquid chlorine');
@@ -149,7 +149,7 @@ describe('the wait between products', () => {
     expect(getTimerButton('Muriatic acid')).toBeEnabled();
   });
 
-  it('lets the owner record a dose that already went in', async () => {
+  it('lets the owner record a dose that was already applied', async () => {
     await openPlan(LOW_SANITIZER_HIGH_PH);
     await applyActiveDose();
 
@@ -169,7 +169,7 @@ describe('the wait between products', () => {
 });
 
 describe('the required baking soda', () => {
-  it('holds back the other cards and the re-test until it is added', async () => {
+  it('disables the other cards and the re-test until it is applied', async () => {
     await openPlan(UNBALANCED);
     expect(getTimerButton('Liquid chlorine')).toBeDisabled();
     expect(getButton('Done, re-test')).toBeDisabled();
@@ -238,7 +238,7 @@ describe('a plan with no dose', () => {
 });
 
 describe('a read-only plan', () => {
-  it('has nothing to pour after 12 hours, but keeps its re-test', async () => {
+  it('has no pending dose after 12 hours, but keeps its re-test', async () => {
     await openPlan(UNBALANCED);
 
     await advanceTime(12 * HOUR_MS);

@@ -15,6 +15,7 @@ import { AdviceList, isUrgentAdvice } from '../shared/AdviceList';
 import { FollowUpActions } from '../shared/FollowUpActions';
 import { FutureDateNotice } from '../shared/FutureDateNotice';
 import { TimerRow } from '../shared/TimerRow';
+import { CycleGuide } from './CycleGuide';
 import { DoseList } from './DoseList';
 import { FinishedSummary } from './FinishedSummary';
 import { LockNotice } from './LockNotice';
@@ -32,8 +33,8 @@ function DosePlan({ record }: { record: PlanRecord }): ReactElement {
   const { advice, settingsSnapshot: settings } = record;
   const isFinished = isTreatmentFinished(record) && !record.hasMissingDoses;
   const needsFollowUp = !isFinished || advice.some(({ kind }) => kind === 'ph_needs_full_test');
-  const hasPendingStep =
-    lock === null && (getDoseQueue(record).length > 0 || isAerationPending(record));
+  const hasPendingDose = lock === null && getDoseQueue(record).length > 0;
+  const hasPendingStep = hasPendingDose || (lock === null && isAerationPending(record));
   const isTimerRunning = timer !== null && !timer.hasEnded;
 
   return (
@@ -54,6 +55,7 @@ function DosePlan({ record }: { record: PlanRecord }): ReactElement {
       {isFinished && <FinishedSummary record={record} />}
       <DoseList record={record} isReadOnly={lock !== null} />
       <AdviceList advice={advice.filter((item) => !isUrgentAdvice(item))} settings={settings} />
+      {hasPendingDose && <CycleGuide />}
     </Screen>
   );
 }

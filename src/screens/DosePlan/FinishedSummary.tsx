@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Emblem } from '../../components/Emblem';
-import { HeroCard } from '../../components/HeroCard';
+import { MessageCard } from '../../components/MessageCard';
 import { formatCount } from '../../formatting/numbers';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { selectTestChain } from '../../store/history/historySelectors';
@@ -20,8 +19,8 @@ export function FinishedSummary({ record }: { record: PlanRecord }): ReactElemen
 
   return (
     <>
-      <HeroCard
-        illustration={<Emblem icon={needsAttention ? 'drop' : 'check'} color={color} />}
+      <MessageCard
+        icon={needsAttention ? 'drop' : 'check'}
         color={color}
         title={retests.length > 0 ? 'Nothing more to add' : 'Nothing to add'}
         body={formatSummary(record, retests.length, needsAttention)}

@@ -21,7 +21,7 @@ interface Props {
   isReadOnly: boolean;
 }
 
-/** A dose with nothing to pour: applied, skipped, gated, negligible or in a read-only plan. */
+/** A dose that is not pending: applied, skipped, gated, negligible or in a read-only plan. */
 export function InactiveDoseCard({ dose, volumeUnit, isReadOnly }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const [openSheet, setOpenSheet] = useState<'undo' | 'amount' | null>(null);
@@ -48,7 +48,7 @@ export function InactiveDoseCard({ dose, volumeUnit, isReadOnly }: Props): React
           <Button
             label="Change amount"
             variant="secondary"
-            flex={3}
+            flex={2}
             onPress={() => setOpenSheet('amount')}
           />
         </Row>

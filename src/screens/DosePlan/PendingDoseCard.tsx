@@ -110,12 +110,12 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
 function formatAssumptions({ chemical }: Dose, record: PlanRecord): string {
   const settings = record.settingsSnapshot;
   const strength = formatStrength(chemical, settings);
-  const product = strength === null ? '' : `${strength} strength in `;
+  const product = strength === null ? '' : ` with ${strength}`;
   const readings =
     isAcid(chemical) && record.type === 'test'
       ? `, at alkalinity ${record.taPpm} and pH ${formatFixed(record.ph, 1)}`
       : '';
-  return `For ${product}${formatVolume(settings.volume, settings.volumeUnit)}${readings}. The label comes first.`;
+  return `For ${formatVolume(settings.volume, settings.volumeUnit)}${product}${readings}. The label comes first.`;
 }
 
 function IconLine({

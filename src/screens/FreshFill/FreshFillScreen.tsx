@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Emblem } from '../../components/Emblem';
-import { HeroCard } from '../../components/HeroCard';
+import { MessageCard } from '../../components/MessageCard';
 import { NumberedList } from '../../components/NumberedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -43,8 +42,8 @@ export function FreshFillScreen({
         )
       }
     >
-      <HeroCard
-        illustration={<Emblem icon="waves" />}
+      <MessageCard
+        icon="waves"
         title="A fresh start"
         body="Age, bathers, cyanuric acid and borates are back to zero."
       />

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Emblem } from '../../components/Emblem';
-import { HeroCard } from '../../components/HeroCard';
+import { MessageCard } from '../../components/MessageCard';
 import type { HistoryRecord } from '../../storage/schemas/records';
 import { selectRecords } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -25,8 +24,8 @@ export function HistoryScreen(): ReactElement {
           />
         )}
         ListEmptyComponent={
-          <HeroCard
-            illustration={<Emblem icon="history" />}
+          <MessageCard
+            icon="history"
             title="Nothing here yet"
             body="Every test you finish is saved here, on this phone."
           />

@@ -21,7 +21,7 @@ function selectDraftProgress({ draft }: RootState): string | null {
   return `Step ${steps.indexOf(draft.currentStep) + 1} of ${steps.length} · ${stepName}`;
 }
 
-/** One row for each thing that is under way: a test, the timer, an open plan. */
+/** One row for each activity in progress: a test, the timer, an open plan. */
 export function ActivityRows(): ReactElement {
   const navigation = useRootNavigation();
   const draftProgress = useAppSelector(selectDraftProgress);

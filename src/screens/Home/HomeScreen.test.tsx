@@ -28,8 +28,9 @@ it('shows the verdict, date, index and readings of the latest test', async () =>
   await renderApp({ records: [buildTest()] });
 
   expectTexts('Ready to soak', /^Tested today, 5:05 PM/, '−0.08', 'Balanced');
-  for (const name of ['Chlorine 4.0, OK', 'Alkalinity 80, OK', 'pH 7.5, OK'])
+  for (const name of ['Chlorine 4.0, OK', 'Alkalinity 80, OK', 'pH 7.5, OK']) {
     expect(getButton(name)).toBeOnTheScreen();
+  }
   expectNoText('Open dose plan');
 });
 

@@ -75,7 +75,9 @@ export function ReadingTiles(): ReactElement | null {
             </AppText>
           )}
         </Row>
-        <Sparkline values={points.map(({ value }) => value).reverse()} endColor={latest.level} />
+        {points.length > 1 && (
+          <Sparkline values={points.map(({ value }) => value).reverse()} endColor={latest.level} />
+        )}
       </Touchable>
     );
   });

@@ -7,7 +7,7 @@ const WIDTH = 84;
 const HEIGHT = 28;
 const DOT_RADIUS = 4;
 
-/** A line through `values`, oldest first, that ends in a dot. A single value gives a level line. */
+/** A line through two or more `values`, oldest first, that ends in a dot. */
 export function Sparkline({
   values,
   endColor,
@@ -15,11 +15,10 @@ export function Sparkline({
   values: number[];
   endColor: ColorName;
 }): ReactElement {
-  const lineValues = values.length === 1 ? [...values, ...values] : values;
   const min = Math.min(...values);
   const max = Math.max(...values);
-  const points = lineValues.map((value, index) => ({
-    x: interpolateLinearly(index, [0, 1], [lineValues.length - 1, WIDTH - DOT_RADIUS]),
+  const points = values.map((value, index) => ({
+    x: interpolateLinearly(index, [0, 1], [values.length - 1, WIDTH - DOT_RADIUS]),
     y:
       min === max
         ? HEIGHT / 2
@@ -38,7 +37,7 @@ export function Sparkline({
         points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
         fill="none"
         stroke={colors.accent}
-        strokeOpacity={values.length === 1 ? 0.2 : 0.75}
+        strokeOpacity={0.75}
         strokeWidth={2}
         strokeLinecap="round"
         strokeLinejoin="round"

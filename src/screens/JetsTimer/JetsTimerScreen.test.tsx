@@ -102,7 +102,7 @@ describe('after a restart', () => {
 });
 
 describe('the notification', () => {
-  it('is promised when it is allowed', async () => {
+  it('is confirmed on screen when it is allowed', async () => {
     const { notifications } = await startTimer();
 
     expectTexts(/You can lock your phone/);

@@ -6,7 +6,7 @@ import { Logo } from '../../components/Logo';
 export function LaunchScreen(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Opening Dropwise" style={styles.screen}>
-      <Logo size={112} />
+      <Logo size={120} />
     </View>
   );
 }

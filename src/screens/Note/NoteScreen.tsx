@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, TextInput, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
@@ -21,6 +21,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
   const { recordId } = route.params;
   const dispatch = useAppDispatch();
   const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
   const savedNote = useAppSelector((state) => selectRecord(state, recordId)?.note ?? '');
   const [note, setNote] = useState(savedNote);
   const isFull = note.length >= MAX_NOTE_LENGTH;
@@ -40,7 +41,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
     // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={frame.y}
+      keyboardVerticalOffset={frame.y - insets.bottom}
       style={styles.container}
     >
       <Screen

@@ -9,6 +9,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { clampToRange } from '../../chemistry/numbers';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { BAND_LABELS, formatLsi, formatLsiCaption } from '../../formatting/readings';
 import type { TestRecord } from '../../storage/schemas/records';
@@ -100,17 +101,22 @@ export function IndexGauge({
       <AppText variant="heading" isCentered>
         {BAND_LABELS[lsiBand]}
       </AppText>
-      <Row gap="sm" style={styles.scale}>
+      <Row gap="xs" style={styles.scale}>
         <AppText aria-hidden variant="caption" maxFontSizeMultiplier={1} style={styles.scaleEnd}>
           {BAND_LABELS.corrosive}
         </AppText>
         <AppText variant="caption" isCentered style={styles.caption}>
-          {caption}
+          Saturation index
         </AppText>
         <AppText aria-hidden variant="caption" maxFontSizeMultiplier={1} style={styles.scaleEnd}>
           {BAND_LABELS.scaling}
         </AppText>
       </Row>
+      {settingsSnapshot.surface === 'basic' && (
+        <View style={styles.estimate}>
+          <Badge label="estimate" color="textSecondary" />
+        </View>
+      )}
     </View>
   );
 }
@@ -129,6 +135,7 @@ const styles = StyleSheet.create({
   },
   scale: { width: '100%', maxWidth: 2 * RADIUS + SCALE_LABEL_WIDTH, alignItems: 'flex-start' },
   scaleEnd: { width: SCALE_LABEL_WIDTH, textAlign: 'center' },
+  estimate: { marginTop: spacing.xs },
   caption: { flex: 1 },
   score: { minHeight: CENTER - spacing.xs, justifyContent: 'flex-end' },
 });

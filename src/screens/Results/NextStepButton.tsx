@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { useRootNavigation } from '../../routes/navigation';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import type { MeasurementRecord } from '../../storage/schemas/records';
-import { findSoakDoseBlocker } from '../../store/care/careThunks';
+import { findSoakDoseBlocker } from '../../store/care/soakDoseBlocker';
 import { useAppSelector } from '../../store/hooks';
 import { selectWaterState } from '../../store/water/waterState';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { isTreatmentFinished } from '../../chemistry/planDoses';
-import { Emblem } from '../../components/Emblem';
-import { HeroCard } from '../../components/HeroCard';
+import { MessageCard } from '../../components/MessageCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -57,12 +56,7 @@ function Results({ record }: { record: MeasurementRecord }): ReactElement {
           {parent && <ChangesCard previous={parent} current={record} />}
         </>
       ) : (
-        <HeroCard
-          illustration={<Emblem {...appearance} />}
-          title={title}
-          body={body}
-          color={appearance.color}
-        />
+        <MessageCard {...appearance} title={title} body={body} />
       )}
       <ReadingsCard
         record={record}
@@ -90,8 +84,9 @@ function IndexExplanation({ test }: { test: TestRecord }): ReactElement | null {
     );
   }
   const indexAdvice = test.advice.filter(({ kind }) => kind === 'adjust_index');
-  if (indexAdvice.length > 0)
+  if (indexAdvice.length > 0) {
     return <AdviceList advice={indexAdvice} settings={test.settingsSnapshot} />;
+  }
   return isTreatmentFinished(test) && !test.hasMissingDoses ? (
     <Notice icon="drop" title="No doses needed" />
   ) : null;

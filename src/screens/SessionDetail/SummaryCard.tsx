@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Emblem } from '../../components/Emblem';
-import { HeroCard } from '../../components/HeroCard';
+import { MessageCard } from '../../components/MessageCard';
 import { IndexScore } from '../../components/IndexScore';
 import { Waves } from '../../components/Waves';
 import { formatRelativeDateTime } from '../../formatting/dates';
@@ -23,8 +22,8 @@ export function SummaryCard({ record }: { record: HistoryRecord }): ReactElement
   const dateText = capitalizeFirst(formatRelativeDateTime(record.createdAt, useCurrentMinuteMs()));
   if (record.type !== 'test') {
     return (
-      <HeroCard
-        illustration={<Emblem icon={RECORD_ICONS[record.type]} />}
+      <MessageCard
+        icon={RECORD_ICONS[record.type]}
         title={dateText}
         body={formatRecordSummary(record)}
       />

@@ -64,8 +64,9 @@ describe('holding a volume key', () => {
     const key = screen.getByLabelText('Increase volume');
     jest.useFakeTimers();
     await fireEvent(key, 'longPress');
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100)
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
       await act(() => jest.advanceTimersByTime(100));
+    }
     await fireEvent(key, 'pressOut');
     await act(() => jest.advanceTimersByTime(2000));
   }
@@ -193,8 +194,9 @@ describe('More options', () => {
     const storage = await openSetup();
     await pressButtons(/^More options/);
 
-    for (const name of [/^Dichlor/, /^Test combined chlorine/, /^Household bleach/])
+    for (const name of [/^Dichlor/, /^Test combined chlorine/, /^Household bleach/]) {
       await chooseOption(name, 'checkbox');
+    }
     await chooseOption('6%');
     await chooseOption('94%');
 

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { View, type ScrollViewInstance } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Settings } from '../../chemistry/settings';
 import { isVolumeValid } from '../../chemistry/volume';
@@ -62,7 +62,7 @@ export function SetupScreen({
       footer={<Button label="Save" onPress={saveSettings} />}
     >
       {isFirstLaunch && (
-        <View style={styles.introduction}>
+        <View>
           <AppText role="heading" variant="title">
             Set up your spa
           </AppText>
@@ -108,7 +108,3 @@ export function SetupScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingTop: spacing.lg },
-});

@@ -3,9 +3,8 @@ import { calculateBatherDemand } from '../../chemistry/carePlans';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Emblem } from '../../components/Emblem';
 import { FigureCard } from '../../components/Figure';
-import { HeroCard } from '../../components/HeroCard';
+import { MessageCard } from '../../components/MessageCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Stepper } from '../../components/Stepper';
@@ -13,7 +12,8 @@ import { formatNumber } from '../../formatting/numbers';
 import { openAboveHome } from '../../routes/navigation';
 import type { ScreenProps } from '../../routes/types';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
-import { findSoakDoseBlocker, recordSoak, type SoakDoseBlocker } from '../../store/care/careThunks';
+import { recordSoak } from '../../store/care/careThunks';
+import { findSoakDoseBlocker, type SoakDoseBlocker } from '../../store/care/soakDoseBlocker';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import { selectWaterState } from '../../store/water/waterState';
@@ -50,8 +50,8 @@ export function SoakScreen({ navigation }: ScreenProps<'Soak'>): ReactElement {
           />
         }
       >
-        <HeroCard
-          illustration={<Emblem icon="drop" />}
+        <MessageCard
+          icon="drop"
           title="Do a quick check first"
           body={BLOCKER_MESSAGES[blocker ?? 'no_recent_ph']}
         />

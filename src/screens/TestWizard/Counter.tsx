@@ -90,7 +90,7 @@ export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
   );
 }
 
-/** A running drop count gets no low or high label, which could sway when the owner stops. */
+/** A running drop count gets no low or high label, which could bias when the owner stops. */
 function ReadingSummary({
   wizard: { step, settings },
   value,

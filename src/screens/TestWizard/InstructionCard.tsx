@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { isDropCountStep } from '../../chemistry/testSteps';
 import { Card } from '../../components/Card';
@@ -24,13 +24,16 @@ export function InstructionCard({
   dropProgress,
 }: Props): ReactElement {
   const isCompact = useIsCompact();
+  // The pH gate depends on the comparator's hints, which large text would push out of view.
+  const isComparatorFirst = useWindowDimensions().fontScale > 1.3;
 
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
+      {step === 'ph' && isComparatorFirst && <PhComparator />}
       <NumberedList items={instructions} isLarge={!isCompact} />
       <View style={styles.illustration}>
         {step === 'temperature' && <Thermometer settings={settings} />}
-        {step === 'ph' && <PhComparator />}
+        {step === 'ph' && !isComparatorFirst && <PhComparator />}
         {endPoint && (
           <EndPoint
             {...endPoint}

@@ -186,7 +186,7 @@ describe('a question', () => {
   it.each([
     ['alkalinity', 'Step 3 of 6', 'Step 4 of 6'],
     ['calcium', 'Step 5 of 6', 'Step 6 of 6'],
-  ])('holds 0 drops of %s until they are confirmed', async (step, currentText, nextText) => {
+  ])('requires confirmation of 0 drops of %s', async (step, currentText, nextText) => {
     await resumeAtStep(step, { values: { [step]: 0 } });
 
     await pressButtons('Next', 'No, let me count');

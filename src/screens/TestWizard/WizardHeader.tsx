@@ -21,7 +21,7 @@ interface Props {
   tips: string[];
 }
 
-/** On a small screen it also names the step, which leaves more room for the instructions. */
+/** On a small screen it also names the step, which leaves more height for the instructions. */
 export function WizardHeader({ wizard, steps, stepName, tips }: Props): ReactElement {
   const navigation = useRootNavigation();
   const isCompact = useIsCompact();

@@ -29,7 +29,7 @@ interface WizardFlow {
   dismissQuestion: () => void;
 }
 
-/** Moves through the steps in order, and asks about doubtful values on the way. */
+/** Moves through the steps in order, and asks about unconfirmed values on the way. */
 export function useWizardFlow({
   recordId,
   type,
@@ -73,9 +73,9 @@ export function useWizardFlow({
 
   function submitStep(): void {
     const isZeroUnlikely = step === 'alkalinity' || step === 'calcium';
-    if (isZeroUnlikely && selectStepValue(store.getState(), step) === 0)
+    if (isZeroUnlikely && selectStepValue(store.getState(), step) === 0) {
       setQuestion({ kind: 'zero_drops', step });
-    else advanceWizard();
+    } else advanceWizard();
   }
 
   function confirmQuestion(answered: WizardQuestion): void {

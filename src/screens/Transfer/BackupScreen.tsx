@@ -4,7 +4,7 @@ import { selectRecords } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
 import { saveBackupFile } from '../../store/transfer/fileThunks';
 import { CountsCard } from './CountsCard';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../../components/MessageCard';
 import { TransferFrame } from './TransferFrame';
 import { useTransfer } from './useTransfer';
 

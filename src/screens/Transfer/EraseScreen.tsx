@@ -6,7 +6,7 @@ import { selectRecords } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
 import { eraseAllData } from '../../store/transfer/eraseAllData';
 import { CountsCard } from './CountsCard';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../../components/MessageCard';
 import { TransferFrame } from './TransferFrame';
 import { useRootBelow } from './useRootBelow';
 import { useTransfer } from './useTransfer';

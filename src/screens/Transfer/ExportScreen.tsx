@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { saveCsvFile } from '../../store/transfer/fileThunks';
 import { MAX_CSV_ROW_COUNT } from '../../transfer/limits';
 import { CountsCard } from './CountsCard';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../../components/MessageCard';
 import { TransferFrame } from './TransferFrame';
 import { useTransfer } from './useTransfer';
 

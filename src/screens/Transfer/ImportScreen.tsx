@@ -11,7 +11,7 @@ import {
 } from '../../store/transfer/importThunks';
 import { saveRecords } from '../../store/transfer/saveRecords';
 import { ImportSummary } from './ImportSummary';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../../components/MessageCard';
 import { StepsCard } from './StepsCard';
 import { TransferFrame, type FrameContent } from './TransferFrame';
 import { useTransfer } from './useTransfer';
@@ -85,8 +85,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   }
 
   function getIdleContent(): FrameContent {
-    if (result)
+    if (result) {
       return 'ambiguousDate' in result ? getQuestionContent(result) : getPreviewContent(result);
+    }
     return {
       body: (
         <>

@@ -11,7 +11,7 @@ import { formatNumber } from '../../formatting/numbers';
 import type { Message } from '../../formatting/text';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import type { HistoryRecord } from '../../storage/schemas/records';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../../components/MessageCard';
 
 interface Props {
   records: HistoryRecord[];

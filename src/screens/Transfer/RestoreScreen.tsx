@@ -8,7 +8,7 @@ import {
   type RestorePreview,
 } from '../../store/transfer/restoreThunks';
 import { RestoreSummary } from './RestoreSummary';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../../components/MessageCard';
 import { StepsCard } from './StepsCard';
 import { TransferFrame, type FrameContent } from './TransferFrame';
 import { useRootBelow } from './useRootBelow';

@@ -6,7 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useRootNavigation } from '../../routes/navigation';
 import { FAILURE_MESSAGES } from '../../transfer/failures';
-import { MessageCard } from './MessageCard';
+import { MessageCard } from '../../components/MessageCard';
 import { ProgressCard } from './ProgressCard';
 import type { Transfer } from './useTransfer';
 

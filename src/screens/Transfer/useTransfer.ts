@@ -6,7 +6,7 @@ import type { TaskMonitor } from '../../store/transfer/runTask';
 import type { AppThunk } from '../../store/types';
 import { isFailure, type Failure, type FailureReason } from '../../transfer/failures';
 
-export type TransferStatus =
+type TransferStatus =
   | { kind: 'idle' }
   | { kind: 'running'; label: string; fraction: number; isCancellable: boolean }
   | { kind: 'failed'; reason: FailureReason; retry?: () => void }

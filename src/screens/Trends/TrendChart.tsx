@@ -103,7 +103,7 @@ export function TrendChart({ layout, width, selectedPoint, formatTick }: Props):
         d={layout.doseXs.map((x) => createDoseMarkPath(x, MARK_Y)).join('')}
         fill={colors.textSecondary}
       />
-      <G fill={colors.textSecondary} fontFamily={fontFamilies.bold} fontSize={12}>
+      <G fill={colors.textSecondary} fontFamily={fontFamilies.medium} fontSize={12}>
         {layout.valueTicks.map(({ value, y }) => (
           <Text key={value} x={0} y={y + 4}>
             {formatTick(value)}

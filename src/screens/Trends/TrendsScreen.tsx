@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Emblem } from '../../components/Emblem';
-import { HeroCard } from '../../components/HeroCard';
+import { MessageCard } from '../../components/MessageCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import { isReadingRecord } from '../../storage/readingRecords';
@@ -43,8 +42,8 @@ export function TrendsScreen(): ReactElement {
           ))}
         </>
       ) : (
-        <HeroCard
-          illustration={<Emblem icon="chart" />}
+        <MessageCard
+          icon="chart"
           title="Need two tests to show a trend"
           body={
             hasTrend(records)

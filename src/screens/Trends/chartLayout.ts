@@ -57,8 +57,9 @@ export function calculateChartLayout(series: TrendSeries, width: number): ChartL
   const valueTicks: ChartLayout['valueTicks'] = [];
   for (const value of [target.max, target.min, valueRange.max, valueRange.min]) {
     const y = getY(value);
-    if (valueTicks.every((tick) => Math.abs(tick.y - y) >= MIN_TICK_DISTANCE))
+    if (valueTicks.every((tick) => Math.abs(tick.y - y) >= MIN_TICK_DISTANCE)) {
       valueTicks.push({ value, y });
+    }
   }
 
   return {

@@ -4,7 +4,7 @@ import type { Settings } from '../../chemistry/settings';
 import { Notice } from '../../components/Notice';
 import { formatAdvice } from '../../formatting/advice';
 
-/** Returns whether `advice` must be read before anything is poured. */
+/** Returns whether `advice` must be read before anything is applied. */
 export function isUrgentAdvice({ kind }: Advice): boolean {
   return kind === 'stalled' || kind === 'readings_inconsistent';
 }

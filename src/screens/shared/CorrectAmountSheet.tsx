@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { VolumeUnit } from '../../chemistry/settings';
-import { AmountStepper } from '../../components/AmountStepper';
+import { AmountStepper, getDisplayedAmountBase } from '../../components/AmountStepper';
 import { FormSheet } from '../../components/FormSheet';
 import { CHEMICAL_NAMES } from '../../formatting/chemicals';
 import { lowercaseFirst } from '../../formatting/text';
-import { getAppliedAmountBase } from '../../storage/appliedAmount';
+import { getAppliedAmountBase, getAppliedDisplayUnits } from '../../storage/appliedAmount';
 import type { Dose } from '../../storage/schemas/dose';
 import { useAppDispatch } from '../../store/hooks';
 import { correctDoseAmount } from '../../store/plan/planThunks';
@@ -17,10 +17,13 @@ interface Props {
 
 export function CorrectAmountSheet({ dose, volumeUnit, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const [amountBase, setAmountBase] = useState(getAppliedAmountBase(dose));
+  const initialAmountBase =
+    getDisplayedAmountBase(dose.chemical, getAppliedDisplayUnits(dose), volumeUnit) ||
+    getAppliedAmountBase(dose);
+  const [amountBase, setAmountBase] = useState(initialAmountBase);
 
   function saveAmount(): void {
-    if (amountBase !== getAppliedAmountBase(dose)) dispatch(correctDoseAmount(dose, amountBase));
+    if (amountBase !== initialAmountBase) dispatch(correctDoseAmount(dose, amountBase));
     onClose();
   }
 

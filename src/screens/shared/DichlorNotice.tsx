@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settingsSlice';
-import { selectCyaEstimatePpm } from '../../store/water/drainStatus';
+import { selectCyaEstimatePpm } from '../../store/water/cyaEstimate';
 
 /** Appears once dichlor has built up enough cyanuric acid, until the owner switches. */
 export function DichlorNotice(): ReactElement | null {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -39,6 +39,7 @@ export function StorageBanner(): ReactElement | null {
         backgroundColor: hasSaveFailed ? colors.danger : colors.high,
       }}
     >
+      <StatusBar barStyle="dark-content" />
       {hasSaveFailed && (
         <BannerRow
           message={SAVE_FAILED_MESSAGE}

@@ -57,10 +57,10 @@ describe('pickFile', () => {
     expect(FileSystem.cp).not.toHaveBeenCalled();
   });
 
-  it('returns the name and size without reading the file', async () => {
+  it('returns the size without reading the file', async () => {
     mockPickedFile({ size: 60_000_000 });
 
-    expect(await pickFile()).toMatchObject({ name: 'log.csv', sizeBytes: 60_000_000 });
+    expect(await pickFile()).toMatchObject({ sizeBytes: 60_000_000 });
     expect(FileSystem.readFile).not.toHaveBeenCalled();
   });
 

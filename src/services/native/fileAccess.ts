@@ -56,10 +56,9 @@ async function pickFile(): Promise<PickedFile | null> {
   try {
     // `open` reads the original, while the default mode copies it into the app's container on iOS.
     // There is no type filter, because providers report many different MIME types for CSV and JSON.
-    const [{ uri, name, size }] = await pick({ mode: 'open' });
+    const [{ uri, size }] = await pick({ mode: 'open' });
     let textPromise: Promise<string> | undefined;
     return {
-      name: name ?? '',
       sizeBytes: size ?? (await measureSizeBytes(uri)),
       readText: () => (textPromise ??= readAndReleaseFile(uri)),
     };

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { countSchema } from './common';
+import { doseSchema } from './dose';
 
 /** 0 is Sunday, as in `Date.prototype.getDay`. */
 const weekdaySchema = v.pipe(countSchema, v.maxValue(6));
@@ -13,10 +14,12 @@ const remindersSchema = v.object({
   isDrainEnabled: v.boolean(),
 });
 
-/** Choices that affect no calculation, and so stay out of the settings snapshots. */
+/** State that affects no amount, and so stays out of the settings snapshots. */
 export const preferencesSchema = v.object({
   hasSeenNotificationPrompt: v.boolean(),
   reminders: remindersSchema,
+  /** The last applied dose, if its record was deleted. The next product still waits for it. */
+  deletedDose: v.optional(doseSchema),
 });
 
 export type ReminderSettings = v.InferOutput<typeof remindersSchema>;

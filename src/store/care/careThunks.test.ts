@@ -1,40 +1,12 @@
-import {
-  buildQuickCheck,
-  buildSettings,
-  buildTest,
-  buildTimestamp,
-  buildWaterChange,
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  NOW_MS,
-} from '../../../test/builders';
+import { buildSettings, buildTest, buildTimestamp, DAY_MS, HOUR_MS } from '../../../test/builders';
 import { openTestStore } from '../../../test/openTestStore';
-import { deriveWaterState } from '../water/waterState';
-import { findSoakDoseBlocker, recordAddition, recordSoak, recordWaterChange } from './careThunks';
+import { recordAddition, recordSoak, recordWaterChange } from './careThunks';
 
 const ONE_PERSON_HOUR = { batherCount: 2, durationMinutes: 30 };
 
 function openWithSettings(overrides, records = []) {
   return openTestStore({ settings: buildSettings(overrides), records });
 }
-
-describe('findSoakDoseBlocker', () => {
-  it.each([
-    ['no reading', [], 'no_recent_ph'],
-    ['a reading 7 days old', [buildTest({ createdAt: buildTimestamp(-7 * DAY_MS) })], null],
-    [
-      'a reading over 7 days old',
-      [buildTest({ createdAt: buildTimestamp(-7 * DAY_MS - MINUTE_MS) })],
-      'no_recent_ph',
-    ],
-    ['a reading of the previous water', [buildWaterChange(), buildTest()], 'no_recent_ph'],
-    ['10 ppm', [buildQuickCheck({ values: { sanitizer: 20 } })], null],
-    ['10.5 ppm', [buildQuickCheck({ values: { sanitizer: 21 } })], 'sanitizer_too_high'],
-  ])('evaluates %s', (_name, records, expectedBlocker) => {
-    expect(findSoakDoseBlocker(deriveWaterState(records), NOW_MS)).toBe(expectedBlocker);
-  });
-});
 
 describe('recordSoak', () => {
   it('plans 7 ppm of dichlor, in two halves, for one person-hour in 350 gal', async () => {

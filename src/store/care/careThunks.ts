@@ -1,21 +1,18 @@
-import { millisecondsInWeek } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import { planSoak, planWaterChange, type BatherLoad } from '../../chemistry/carePlans';
 import { STAGED_FRACTION, stageDose, type DoseParameter } from '../../chemistry/dose';
-import { MAX_SANITIZER_FOR_PH_TEST_PPM } from '../../chemistry/gates';
 import type { DosePlan } from '../../chemistry/planDoses';
 import { calculateChange, type Chemical } from '../../chemistry/rateTable';
 import { DICHLOR_SWITCH_CYA_PPM } from '../../chemistry/waterLife';
 import type { Dose } from '../../storage/schemas/dose';
-import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
+import { createTimestamp } from '../../storage/timestamps';
 import { createId, createPlanFields, type RecordIdentity } from '../history/createRecord';
 import { selectNextTimestamp } from '../history/historySelectors';
 import { recordsSaved } from '../history/historySlice';
 import { selectSettings, updateSettings } from '../settingsSlice';
 import { clearJetsTimer } from '../timer/timerThunks';
 import type { AppThunk, RootState } from '../types';
-import { selectCyaEstimatePpm } from '../water/drainStatus';
-import type { WaterState } from '../water/waterState';
+import { selectCyaEstimatePpm } from '../water/cyaEstimate';
 
 const EMPTY_PLAN: DosePlan = {
   doses: [],
@@ -43,21 +40,6 @@ function createIdentity(state: RootState, nowMs: number, ageDays: number = 0): R
       ? selectNextTimestamp(state, nowMs)
       : createTimestamp(subDays(nowMs, ageDays).getTime());
   return { id: createId(), createdAt, settingsSnapshot: selectSettings(state) };
-}
-
-export type SoakDoseBlocker = 'no_recent_ph' | 'sanitizer_too_high';
-
-/** Returns why a dose after a soak needs a quick check first, or null if it does not. */
-export function findSoakDoseBlocker(water: WaterState, nowMs: number): SoakDoseBlocker | null {
-  if (
-    water.lastPh === null ||
-    nowMs - parseTimestamp(water.lastPh.createdAt) > millisecondsInWeek
-  ) {
-    return 'no_recent_ph';
-  }
-  return (water.lastSanitizerPpm ?? 0) > MAX_SANITIZER_FOR_PH_TEST_PPM
-    ? 'sanitizer_too_high'
-    : null;
 }
 
 /** Records a soak and returns its id. */

@@ -49,12 +49,13 @@ const draftSlice = createSlice({
       draft.settingsSnapshot.fcSampleMl = action.payload;
       // A prefilled count is rescaled, so that it still stands for the previous reading.
       for (const step of ['sanitizer', 'combinedChlorine'] as const) {
-        if (!draft.confirmedSteps.includes(step))
+        if (!draft.confirmedSteps.includes(step)) {
           draft.values[step] = snapStepValue(
             step,
             draft.values[step] * sizeRatio,
             draft.settingsSnapshot,
           );
+        }
       }
     },
     /** The payload is the time at which the owner confirmed that the readings are current. */

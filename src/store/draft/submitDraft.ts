@@ -53,8 +53,9 @@ export function submitDraft(): AppThunk<SubmitProblem | null> {
     if (draft === null) return null;
 
     const nowMs = clock.getNowMs();
-    if (isDraftStale(state, draft, nowMs))
+    if (isDraftStale(state, draft, nowMs)) {
       return { kind: 'stale_draft', step: FIRST_STEPS[draft.type] };
+    }
 
     const record = createRecordFromDraft(state, draft, nowMs);
     const problem = findUnconfirmedReading(state, draft, record);

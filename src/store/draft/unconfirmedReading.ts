@@ -73,8 +73,9 @@ export function findUnconfirmedReading(
     const decidesDose = inputSteps.includes(step);
     const decidesVerdict = step === 'sanitizer' || step === 'ph';
 
-    if (treatedSteps.includes(step) && (decidesDose || (decidesVerdict && isSafe)))
+    if (treatedSteps.includes(step) && (decidesDose || (decidesVerdict && isSafe))) {
       return { kind: 'repeated_dose', step };
+    }
     if (isExpired && (decidesDose || decidesVerdict)) return { kind: 'expired_prefill', step };
     if (step === 'ph' && hasAcid) return { kind: 'default_ph', step };
   }

@@ -26,7 +26,7 @@ export function selectNextTimestamp(state: RootState, nowMs: number): string {
 }
 
 /** The input selector for selectors that take a record id as their second argument. */
-export function selectIdArgument(_state: RootState, recordId: string | null): string | null {
+function selectIdArgument(_state: RootState, recordId: string | null): string | null {
   return recordId;
 }
 

@@ -1,6 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Dose } from '../../storage/schemas/dose';
 import type { HistoryRecord } from '../../storage/schemas/records';
+import { compareNewestFirst } from '../../storage/timestamps';
 
 /** Adds the records, replacing any that have the same id. */
 export const recordsSaved = createAction<HistoryRecord[]>('history/recordsSaved');
@@ -14,11 +15,6 @@ interface Deletion {
 }
 
 export const recordsDeleted = createAction<Deletion>('history/recordsDeleted');
-
-function compareNewestFirst(first: HistoryRecord, second: HistoryRecord): number {
-  if (first.createdAt === second.createdAt) return 0;
-  return first.createdAt > second.createdAt ? -1 : 1;
-}
 
 function upsertRecords(records: HistoryRecord[], savedRecords: HistoryRecord[]): HistoryRecord[] {
   const unmatchedRecords = new Map(savedRecords.map((record) => [record.id, record]));

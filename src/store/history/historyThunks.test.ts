@@ -10,6 +10,7 @@ import {
 import { flushPromises, openTestStore } from '../../../test/openTestStore';
 import { LOW_SANITIZER } from '../../../test/scenarios';
 import { buildTimer, listRecordIds, reloadData } from '../../../test/storageHelpers';
+import { saveState } from '../persistence';
 import { selectLastAppliedDose } from '../plan/planSelectors';
 import { selectRetests, selectTestChain } from './historySelectors';
 import { deleteRecord, saveNote } from './historyThunks';
@@ -111,6 +112,19 @@ describe('deleting the newest record', () => {
     const store = await deleteNewestRecord(applyAllDoses(buildSoak({ createdAt })));
 
     expect(selectLastAppliedDose(store.getState())?.appliedAt).toBe(expectedAppliedAt);
+  });
+
+  it.each([
+    ['remembers the dose across a restart', 0, buildTimestamp()],
+    ['forgets the dose at a launch 12 hours later', 12 * HOUR_MS, undefined],
+  ])('%s', async (_name, elapsedMs, expectedAppliedAt) => {
+    const { storage, clock, dispatch } = await deleteNewestRecord(applyAllDoses(buildSoak()));
+    await dispatch(saveState());
+    clock.advanceTime(elapsedMs);
+
+    const { getState } = await openTestStore(null, { storage, clock });
+
+    expect(selectLastAppliedDose(getState())?.appliedAt).toBe(expectedAppliedAt);
   });
 });
 

@@ -7,8 +7,9 @@ import { hasExpired } from './expiry';
 /** Returns whether `record` could still offer a dose or a verdict that `dose` has invalidated. */
 function isInvalidatedBy(record: PlanRecord, dose: Dose, nowMs: number): boolean {
   if (dose.sessionId === record.id || (dose.appliedAt ?? '') < record.createdAt) return false;
-  if (record.type === 'water_change')
+  if (record.type === 'water_change') {
     return dose.parameter === 'NaBr' && getDoseQueue(record).length > 0;
+  }
   return record.type !== 'addition' && !hasExpired(record, nowMs);
 }
 

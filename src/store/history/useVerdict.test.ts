@@ -2,6 +2,7 @@ import {
   applyAllDoses,
   buildBorateAddition,
   buildImportedRecord,
+  buildPersistedData,
   buildQuickCheck,
   buildSoak,
   buildTest,
@@ -18,7 +19,7 @@ const ONE_HOUR_AGO = buildTimestamp(-HOUR_MS);
 it('keeps the verdict of the newest test, whatever preceded it', () => {
   const records = [test, applyAllDoses(buildSoak({ createdAt: ONE_HOUR_AGO }))];
 
-  expect(selectEventExpiry({ records }, test)).toBeNull();
+  expect(selectEventExpiry(buildPersistedData({ records }), test)).toBeNull();
 });
 
 it.each([
@@ -29,7 +30,9 @@ it.each([
   ['addition', buildBorateAddition(), 'treated'],
   ['water change', buildWaterChange({ replacedFraction: 0.25 }), 'water_changed'],
 ])('expires the verdict after a newer %s', (_type, newerRecord, expectedExpiry) => {
-  expect(selectEventExpiry({ records: [newerRecord, test] }, test)).toBe(expectedExpiry);
+  expect(selectEventExpiry(buildPersistedData({ records: [newerRecord, test] }), test)).toBe(
+    expectedExpiry,
+  );
 });
 
 it.each([
@@ -37,12 +40,12 @@ it.each([
   ['an aeration step', buildTest({ aerationStartedAt: buildTimestamp() })],
   ['unreadable doses', buildTest({ hasMissingDoses: true })],
 ])('expires the verdict of a test with %s', (_name, record) => {
-  expect(selectEventExpiry({ records: [record] }, record)).toBe('treated');
+  expect(selectEventExpiry(buildPersistedData({ records: [record] }), record)).toBe('treated');
 });
 
 it('expires the verdict when the bromide of an earlier fill is applied after the test', () => {
   const fill = buildWaterChange({ createdAt: ONE_HOUR_AGO, settings: { sanitizer: 'bromine' } });
   const records = [test, applyAllDoses(fill, buildTimestamp(MINUTE_MS))];
 
-  expect(selectEventExpiry({ records }, test)).toBe('treated');
+  expect(selectEventExpiry(buildPersistedData({ records }), test)).toBe('treated');
 });

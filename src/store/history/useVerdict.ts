@@ -25,8 +25,9 @@ export function selectEventExpiry(
 ): VerdictExpiry | null {
   const newestRecord = selectRecords(state)[0] ?? record;
   if (newestRecord.id !== record.id) return EXPIRY_BY_NEWER_RECORD[newestRecord.type];
-  if (record.settingsSnapshot.sanitizer !== selectSettings(state).sanitizer)
+  if (record.settingsSnapshot.sanitizer !== selectSettings(state).sanitizer) {
     return 'sanitizer_changed';
+  }
 
   const isTreated =
     record.hasMissingDoses ||

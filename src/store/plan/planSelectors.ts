@@ -3,9 +3,9 @@ import { selectRecords } from '../history/historySelectors';
 import type { RootState } from '../types';
 
 export const selectLastAppliedDose = createSelector(
-  [selectRecords, (state: RootState) => state.deletedDose],
+  [selectRecords, (state: RootState) => state.preferences.deletedDose],
   (records, deletedDose) => {
-    let lastDose = deletedDose ?? undefined;
+    let lastDose = deletedDose;
     for (const record of records) {
       for (const dose of record.doses) {
         if ((dose.appliedAt ?? '') > (lastDose?.appliedAt ?? '')) lastDose = dose;

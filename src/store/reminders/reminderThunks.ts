@@ -27,9 +27,9 @@ export function syncReminders(): AppThunk<Promise<void>> {
         status === 'denied' ? [] : getPlannedReminders(getState(), clock.getNowMs());
       for (const id of REMINDER_IDS) {
         const reminder = reminders.find((planned) => planned.id === id);
-        if (reminder)
+        if (reminder) {
           await notifications.scheduleReminder({ ...reminder, ...REMINDER_MESSAGES[id] });
-        else await notifications.cancelReminder(id);
+        } else await notifications.cancelReminder(id);
       }
       dispatch(remindersSynced(status));
     } catch {

@@ -11,7 +11,7 @@ import { timerCleared, timerSet } from './timerSlice';
 
 const FAILED_OUTCOME: NotificationOutcome = { status: 'failed', notificationId: null };
 
-/** Starts the single timer. It is saved before the permission prompt, which can outlast the app. */
+/** Starts the single timer. It is saved before the permission prompt, during which the process can be killed. */
 export function startJetsTimer(sessionId: string, startedAtMs: number): AppThunk<Promise<void>> {
   return async (dispatch, getState, { notifications }) => {
     dispatch(timerSet({ sessionId, endsAt: createTimestamp(startedAtMs + JETS_DURATION_MS) }));
@@ -19,8 +19,9 @@ export function startJetsTimer(sessionId: string, startedAtMs: number): AppThunk
     try {
       // If scheduling fails, the notification of a previous timer would announce the end too early.
       await notifications.cancelTimerNotification();
-      if (!getState().preferences.hasSeenNotificationPrompt)
+      if (!getState().preferences.hasSeenNotificationPrompt) {
         await notifications.requestPermission();
+      }
       await dispatch(syncTimerNotification());
     } catch {
       dispatch(timerNotificationSynced(FAILED_OUTCOME));

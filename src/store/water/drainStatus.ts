@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Settings } from '../../chemistry/settings';
@@ -42,9 +41,9 @@ export function getDrainStatus(water: WaterState, settings: Settings, nowMs: num
   const ageFraction = schedule ? 1 - schedule.remainingDays / MAX_WATER_AGE_DAYS : 0;
 
   let reason: DrainReason | null = null;
-  if (water.sanitizer !== null && water.sanitizer !== settings.sanitizer)
+  if (water.sanitizer !== null && water.sanitizer !== settings.sanitizer) {
     reason = 'sanitizer_changed';
-  else if (batherCount >= maxBatherCount) reason = 'bather_limit';
+  } else if (batherCount >= maxBatherCount) reason = 'bather_limit';
   else if (ageFraction >= 1) reason = 'age_limit';
 
   const usedFraction = reason ? 1 : Math.max(ageFraction, batherCount / maxBatherCount);
@@ -55,12 +54,3 @@ export function useDrainStatus(): DrainStatus {
   const water = useAppSelector(selectWaterState);
   return getDrainStatus(water, useAppSelector(selectSettings), useCurrentMinuteMs());
 }
-
-/** Returns the estimated CYA in whole ppm, or null unless the owner follows the dichlor method. */
-export const selectCyaEstimatePpm = createSelector(
-  [selectWaterState, selectSettings],
-  (water, settings) =>
-    settings.sanitizer === 'chlorine' && settings.dichlorPhase !== 'off'
-      ? Math.round(water.lastCyaPpm + water.dichlorCyaPpm)
-      : null,
-);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Emblem } from '../../components/Emblem';
-import { HeroCard } from '../../components/HeroCard';
-import type { IconName } from '../../components/Icon';
-import type { Message } from '../../formatting/text';
-import type { ColorName } from '../../theme/colors';
+import { Emblem } from './Emblem';
+import { HeroCard } from './HeroCard';
+import type { IconName } from './Icon';
+import type { Message } from '../formatting/text';
+import type { ColorName } from '../theme/colors';
 
 interface Props extends Message {
   icon: IconName;
