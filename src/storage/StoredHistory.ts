@@ -61,6 +61,10 @@ export class StoredHistory {
     this.records = records;
     this.isUpToDate = false;
 
+    // Finding the changes traverses every record, so a long history lets the tap render first.
+    if (this.partitions.length > 1) {
+      await yieldToEventLoop();
+    }
     const changes = Array.from(this.assignRecords()).filter(
       ([partition, partitionRecords]) => !partition.isUpToDate(partitionRecords),
     );

@@ -33,7 +33,7 @@ export function HistoryScreen(): ReactElement {
         // A swipeable row is slow to mount, so small batches keep the first frame and scrolling quick.
         initialNumToRender={4}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.content}
       />
       {recordToDelete && (

@@ -1,5 +1,6 @@
+import { READING_VALIDITY_MS } from '../../chemistry/dose';
 import type { Dose } from '../../storage/schemas/dose';
-import type { HistoryRecord } from '../../storage/schemas/records';
+import type { HistoryRecord, TestRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
 import { selectLastAppliedDose } from '../plan/planSelectors';
 import { clearJetsTimer } from '../timer/timerThunks';
@@ -26,16 +27,23 @@ export function deleteRecord(recordId: string, options: { includesRetests: boole
 
     const nowMs = clock.getNowMs();
     const parentSessionId = selectTest(state, recordId)?.parentSessionId ?? null;
+    const isRetest = (record: HistoryRecord): record is TestRecord =>
+      record.type === 'test' && record.parentSessionId === recordId;
     const relinkRetest = (record: HistoryRecord): HistoryRecord =>
-      record.type === 'test' && record.parentSessionId === recordId
-        ? { ...record, parentSessionId, updatedAt: createTimestamp(nowMs) }
-        : record;
+      isRetest(record) ? { ...record, parentSessionId, updatedAt: createTimestamp(nowMs) } : record;
 
     const deletedDoses = ids.flatMap((id) => selectRecord(state, id)?.doses ?? []);
-    const changedRecords = selectRecords(state).flatMap((record) => {
-      const changedRecord = markMissingDoses(relinkRetest(record), deletedDoses, nowMs);
-      return changedRecord === record || ids.includes(record.id) ? [] : changedRecord;
-    });
+    // Of the expired records, only a re-test or a water change can be affected.
+    const expiryTimestamp = createTimestamp(nowMs - READING_VALIDITY_MS);
+    const changedRecords = selectRecords(state)
+      .filter(
+        (record) =>
+          record.createdAt > expiryTimestamp || record.type === 'water_change' || isRetest(record),
+      )
+      .flatMap((record) => {
+        const changedRecord = markMissingDoses(relinkRetest(record), deletedDoses, nowMs);
+        return changedRecord === record || ids.includes(record.id) ? [] : changedRecord;
+      });
     const recentDose = findRecentDose(state, deletedDoses, nowMs);
 
     if (state.timer && ids.includes(state.timer.sessionId)) dispatch(clearJetsTimer());

@@ -78,7 +78,8 @@ function applyReadings(water: WaterState, record: MeasurementRecord | ImportedHi
 }
 
 function applyDoses(water: WaterState, { doses, settingsSnapshot }: PlanRecord): void {
-  for (const dose of doses.filter(isDoseApplied)) {
+  for (const dose of doses) {
+    if (!isDoseApplied(dose)) continue;
     if (isSanitizerDose(dose) || dose.chemical === 'sodium_bromide') {
       water.sanitizer ??= settingsSnapshot.sanitizer;
     }
