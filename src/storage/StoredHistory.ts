@@ -17,7 +17,7 @@ export class StoredHistory {
   readonly problems: (LoadProblem | null)[];
 
   private readonly partitions: Partition[];
-  private partitionByRecordId = new Map<string, Partition>();
+  private readonly partitionByRecordId = new Map<string, Partition>();
   /** Storage is known to hold exactly `records`. */
   private isUpToDate: boolean;
 
@@ -84,18 +84,18 @@ export class StoredHistory {
     const recordsByPartition = new Map<Partition, HistoryRecord[]>(
       this.partitions.map((partition) => [partition, []]),
     );
-    const partitionByRecordId = new Map<string, Partition>();
+    const { partitionByRecordId } = this;
     for (const record of this.records.slice().reverse()) {
-      const currentPartition = this.partitionByRecordId.get(record.id);
+      const currentPartition = partitionByRecordId.get(record.id);
       const partition = currentPartition?.canUpdateRecord(record)
         ? currentPartition
         : this.reserveSlot();
-      const partitionRecords = recordsByPartition.get(partition) ?? [];
-      partitionRecords.push(record);
-      recordsByPartition.set(partition, partitionRecords);
-      partitionByRecordId.set(record.id, partition);
+      if (partition !== currentPartition) partitionByRecordId.set(record.id, partition);
+      const partitionRecords = recordsByPartition.get(partition);
+      if (partitionRecords) partitionRecords.push(record);
+      else recordsByPartition.set(partition, [record]);
     }
-    this.partitionByRecordId = partitionByRecordId;
+    this.removeDeletedIds(recordsByPartition);
 
     // A superseded copy stays until the record is deleted: the write of its replacement may fail.
     for (const [partition, partitionRecords] of recordsByPartition) {
@@ -105,6 +105,14 @@ export class StoredHistory {
       partitionRecords.push(...supersededCopies);
     }
     return recordsByPartition;
+  }
+
+  private removeDeletedIds(recordsByPartition: Map<Partition, HistoryRecord[]>): void {
+    if (this.partitionByRecordId.size === this.records.length) return;
+    this.partitionByRecordId.clear();
+    recordsByPartition.forEach((records, partition) =>
+      records.forEach(({ id }) => this.partitionByRecordId.set(id, partition)),
+    );
   }
 
   /** Returns the partition for one more record: the last one, or else a new one. */

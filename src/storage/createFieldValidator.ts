@@ -17,13 +17,18 @@ export function createFieldValidator(entries: v.ObjectEntries): (input: unknown)
     name,
     schema,
     validValues: new Set<unknown>(),
+    // Most fields repeat the previous record's value. NaN equals nothing.
+    lastValidValue: NaN as unknown,
   }));
 
   return (input) =>
     isObject(input) &&
-    fields.every(({ name, schema, validValues }) => {
+    fields.every((field) => {
+      const { name, schema, validValues } = field;
       const value = input[name];
+      if (value === field.lastValidValue) return true;
       if (validValues.has(value)) {
+        field.lastValidValue = value;
         return true;
       }
       const { success, output } = v.safeParse(schema, value);

@@ -182,7 +182,9 @@ describe('adding 10,000 records with old dates', () => {
 
   it('lets a timeout run after the first partition', async () => {
     const { storage, records, saveChanges } = await openAndBuildRecords();
-    const writeCount = new Promise((resolve) => setTimeout(() => resolve(storage.writes.length)));
+    const writeCount = new Promise((resolve) =>
+      storage.delayWrites(() => void setTimeout(() => resolve(storage.writes.length))),
+    );
 
     await saveChanges({ records });
 
