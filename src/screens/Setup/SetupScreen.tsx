@@ -14,7 +14,6 @@ import type { ScreenProps } from '../../routes/types';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, updateSettings } from '../../store/settingsSlice';
-import { spacing } from '../../theme/layout';
 import { MoreOptions } from './MoreOptions';
 import { SettingFields } from './SettingFields';
 import { isBleachUsed } from './strengthOptions';
