@@ -16,8 +16,8 @@ export class Partition {
   /** The records that the `sessions` key holds. */
   records: HistoryRecord[] = [];
   readonly problems: (LoadProblem | null)[];
-  /** The keys hold corrupt text, or the doses of a write that did not complete. */
-  needsRepair: boolean;
+  /** When read, the keys held corrupt text, or the doses of a write that did not complete. */
+  readonly needsRepair: boolean;
 
   /** The doses that the `doses` key holds. */
   private dosesByRecordId: DosesByRecordId;
@@ -77,17 +77,11 @@ export class Partition {
     );
   }
 
-  isUpToDate(records: HistoryRecord[]): boolean {
-    return !this.needsRepair && haveSameElements(records, this.records);
-  }
-
   /** After each write, the `doses` key holds every dose that the `sessions` key lists. */
   async writeRecords(records: HistoryRecord[]): Promise<void> {
-    this.needsRepair = true;
     await this.writeDoses(this.addListedDoses(groupDoses(records)));
     await this.writeSessions(records);
     await this.writeDoses(groupDoses(records));
-    this.needsRepair = false;
   }
 
   private loadRecord(record: HistoryRecord, references: DoseReferences): void {

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../services/types';
+import { diffRecords } from './diffRecords';
 import { listKeyIndexes } from './keys';
 import { Partition } from './Partition';
 import type { StoredItems } from './readItems';
@@ -6,6 +7,8 @@ import { runAllInOrder } from './runAllInOrder';
 import type { HistoryRecord } from './schemas/records';
 import { compareNewestFirst } from './timestamps';
 import type { LoadProblem } from './types';
+
+type RecordById = Map<string, HistoryRecord>;
 
 /**
  * The history, spread over partitions. A record stays in the partition to which it was first
@@ -18,8 +21,10 @@ export class StoredHistory {
 
   private readonly partitions: Partition[];
   private readonly partitionByRecordId = new Map<string, Partition>();
-  /** Storage is known to hold exactly `records`. */
-  private isUpToDate: boolean;
+  /** A record saved while its partition was locked leaves an older copy there. */
+  private readonly supersededCopies: { recordId: string; partition: Partition }[] = [];
+  /** The records, oldest first, of each partition that storage does not yet hold. */
+  private readonly pendingWrites = new Map<Partition, RecordById>();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -29,16 +34,20 @@ export class StoredHistory {
       (index) => new Partition(storage, index, items),
     );
     this.problems = this.partitions.flatMap(({ problems }) => problems);
-    this.isUpToDate = !this.partitions.some(({ needsRepair }) => needsRepair);
+    this.partitions
+      .filter(({ needsRepair }) => needsRepair)
+      .forEach((partition) => this.queueWrite(partition));
 
-    // A record saved while its partition was locked has a second copy. The newer one is loaded.
-    const recordById = new Map<string, HistoryRecord>();
+    // Of two copies of a record, the newer one is loaded.
+    const recordById: RecordById = new Map();
     for (const partition of this.partitions) {
       for (const record of partition.records) {
         const otherCopy = recordById.get(record.id);
-        if (!otherCopy || record.updatedAt >= otherCopy.updatedAt) {
+        if (otherCopy && record.updatedAt < otherCopy.updatedAt) {
+          this.supersededCopies.push({ recordId: record.id, partition });
+        } else {
           recordById.set(record.id, record);
-          this.partitionByRecordId.set(record.id, partition);
+          this.assignPartition(record.id, partition);
         }
       }
     }
@@ -47,72 +56,70 @@ export class StoredHistory {
 
   /** Returns whether `records` has a version of record `recordId` that storage lacks. */
   isRecordUnsaved(recordId: string | null | undefined): boolean {
-    const record = this.isUpToDate ? undefined : this.records.find(({ id }) => id === recordId);
-    return (
-      record !== undefined && !this.partitionByRecordId.get(record.id)?.records.includes(record)
-    );
+    const partition = recordId && this.partitionByRecordId.get(recordId);
+    if (!partition) return false;
+    const record = this.pendingWrites.get(partition)?.get(recordId);
+    return record !== undefined && !partition.records.includes(record);
   }
 
   /** Attempts every changed partition, and rejects if any of them failed. */
   async saveRecords(records: HistoryRecord[]): Promise<void> {
-    if (this.isUpToDate && records === this.records) {
-      return;
+    if (records !== this.records) {
+      const { savedRecords, deletedIds } = diffRecords(this.records, records);
+      this.records = records;
+      savedRecords.reverse().forEach((record) => this.queueSave(record));
+      if (deletedIds.size > 0) this.queueDeletion(deletedIds);
     }
-    this.records = records;
-    this.isUpToDate = false;
 
-    // Finding the changes traverses every record, so a long history lets the tap render first.
-    if (this.partitions.length > 1) {
-      await yieldToEventLoop();
-    }
-    const changes = Array.from(this.assignRecords()).filter(
-      ([partition, partitionRecords]) => !partition.isUpToDate(partitionRecords),
+    const writes = Array.from(this.pendingWrites).sort(
+      ([first], [second]) => first.index - second.index,
     );
     await runAllInOrder(
-      changes.map(([partition, partitionRecords], changeIndex) => async () => {
-        if (changeIndex > 0) {
-          await yieldToEventLoop();
-        }
-        await partition.writeRecords(partitionRecords);
+      writes.map(([partition, recordById], writeIndex) => async () => {
+        // A restore writes many partitions, and the screen must render between them.
+        if (writeIndex > 0) await yieldToEventLoop();
+        await partition.writeRecords(Array.from(recordById.values()));
+        this.pendingWrites.delete(partition);
       }),
     );
-    this.isUpToDate = true;
   }
 
-  /** Returns the records that each partition must hold, oldest first. */
-  private assignRecords(): Map<Partition, HistoryRecord[]> {
-    const recordsByPartition = new Map<Partition, HistoryRecord[]>(
-      this.partitions.map((partition) => [partition, []]),
-    );
-    const { partitionByRecordId } = this;
-    for (const record of this.records.slice().reverse()) {
-      const currentPartition = partitionByRecordId.get(record.id);
-      const partition = currentPartition?.canUpdateRecord(record)
-        ? currentPartition
-        : this.reserveSlot();
-      if (partition !== currentPartition) partitionByRecordId.set(record.id, partition);
-      const partitionRecords = recordsByPartition.get(partition);
-      if (partitionRecords) partitionRecords.push(record);
-      else recordsByPartition.set(partition, [record]);
-    }
-    this.removeDeletedIds(recordsByPartition);
-
-    // A superseded copy stays until the record is deleted: the write of its replacement may fail.
-    for (const [partition, partitionRecords] of recordsByPartition) {
-      const supersededCopies = partition.records.filter(
-        ({ id }) => (partitionByRecordId.get(id) ?? partition) !== partition,
-      );
-      partitionRecords.push(...supersededCopies);
-    }
-    return recordsByPartition;
+  /** Queues a write of `partition`, and returns the records that it will hold. */
+  private queueWrite(partition: Partition): RecordById {
+    const recordById =
+      this.pendingWrites.get(partition) ??
+      new Map(partition.records.map((record) => [record.id, record]));
+    this.pendingWrites.set(partition, recordById);
+    return recordById;
   }
 
-  private removeDeletedIds(recordsByPartition: Map<Partition, HistoryRecord[]>): void {
-    if (this.partitionByRecordId.size === this.records.length) return;
-    this.partitionByRecordId.clear();
-    recordsByPartition.forEach((records, partition) =>
-      records.forEach(({ id }) => this.partitionByRecordId.set(id, partition)),
-    );
+  private queueSave(record: HistoryRecord): void {
+    const currentPartition = this.partitionByRecordId.get(record.id);
+    const partition = currentPartition?.canUpdateRecord(record)
+      ? currentPartition
+      : this.reserveSlot();
+    this.assignPartition(record.id, partition);
+    this.queueWrite(partition).set(record.id, record);
+  }
+
+  /** A copy in another partition stays until the record is deleted: its replacement may fail. */
+  private assignPartition(recordId: string, partition: Partition): void {
+    const previousPartition = this.partitionByRecordId.get(recordId);
+    if (previousPartition && previousPartition !== partition) {
+      this.supersededCopies.push({ recordId, partition: previousPartition });
+    }
+    this.partitionByRecordId.set(recordId, partition);
+  }
+
+  private queueDeletion(recordIds: Set<string>): void {
+    for (const recordId of recordIds) {
+      const partition = this.partitionByRecordId.get(recordId);
+      if (partition) this.queueWrite(partition).delete(recordId);
+      this.partitionByRecordId.delete(recordId);
+    }
+    for (const { recordId, partition } of this.supersededCopies) {
+      if (recordIds.has(recordId)) this.queueWrite(partition).delete(recordId);
+    }
   }
 
   /** Returns the partition for one more record: the last one, or else a new one. */
