@@ -1,5 +1,10 @@
-import { TEST_STEPS, type TestStep, type TestType } from '../../chemistry/testSteps';
-import type { MeasurementRecord } from '../../storage/schemas/records';
+import {
+  READING_FIELDS,
+  TEST_STEPS,
+  type TestStep,
+  type TestType,
+} from '../../chemistry/testSteps';
+import type { MeasurementRecord, TestRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
 import { createId } from '../history/createRecord';
 import { selectLatestTest, selectTest } from '../history/historySelectors';
@@ -39,27 +44,32 @@ export function startTest(type: TestType, parentId: string | null = null): AppTh
   };
 }
 
+/** A re-test value that equals that of `parent` may be an untouched prefill, so it is unconfirmed. */
+function listConfirmedSteps(record: MeasurementRecord, parent: TestRecord | undefined): TestStep[] {
+  return TEST_STEPS.filter((step) => {
+    if (step === 'ph') return record.isPhConfirmed;
+    if (record.type !== 'test') return true;
+    if (step === 'cyanuricAcid') return record.isCyaConfirmed;
+    return !parent || record[READING_FIELDS[step]] !== parent[READING_FIELDS[step]];
+  });
+}
+
 /** Replaces any draft with one that edits the readings of `record`, opened at `step`. */
 export function startCorrection(record: MeasurementRecord, step: TestStep): AppThunk {
-  const isTest = record.type === 'test';
-  const isConfirmed: Partial<Record<TestStep, boolean>> = {
-    ph: record.isPhConfirmed,
-    cyanuricAcid: isTest && record.isCyaConfirmed,
-  };
-
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    const parentSessionId = record.type === 'test' ? record.parentSessionId : null;
     dispatch(
       draftStarted({
         id: record.id,
         type: record.type,
         status: 'in_progress',
         createdAt: record.createdAt,
-        parentSessionId: isTest ? record.parentSessionId : null,
+        parentSessionId,
         isCorrection: true,
         settingsSnapshot: record.settingsSnapshot,
         currentStep: step,
         values: getRecordedValues(record, record.settingsSnapshot),
-        confirmedSteps: TEST_STEPS.filter((testStep) => isConfirmed[testStep] ?? true),
+        confirmedSteps: listConfirmedSteps(record, selectTest(getState(), parentSessionId)),
       }),
     );
   };

@@ -149,3 +149,22 @@ describe('a prefilled value with no dose since', () => {
     expect(store.dispatch(submitDraft())).toEqual({ kind: 'expired_prefill', step: 'sanitizer' });
   });
 });
+
+describe('a prefilled value in a corrected re-test', () => {
+  it.each([
+    ['alkalinity', HIGH_ALKALINITY],
+    ['sanitizer', LOW_SANITIZER],
+  ])('needs confirmation of %s when the correction unblocks its dose', async (step, values) => {
+    const store = await openAfterTreatment(values);
+    store.submitTest({ ph: 6.9 }, 'parent');
+
+    expect(store.correctReading('ph', 7.4)).toEqual({ kind: 'repeated_dose', step });
+  });
+
+  it('is accepted when no dose has changed it', async () => {
+    const store = await openAfterTreatment(LOW_SANITIZER);
+    store.submitTest({ sanitizer: 7 }, 'parent');
+
+    expect(store.correctReading('sanitizer', 6)).toBeNull();
+  });
+});

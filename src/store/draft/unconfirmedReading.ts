@@ -4,7 +4,7 @@ import { isAcid } from '../../chemistry/rateTable';
 import { isShockRequired } from '../../chemistry/sanitizerDose';
 import { getTestSteps, READING_FIELDS, type TestStep } from '../../chemistry/testSteps';
 import type { Draft } from '../../storage/schemas/draft';
-import type { MeasurementRecord } from '../../storage/schemas/records';
+import type { HistoryRecord, MeasurementRecord, TestRecord } from '../../storage/schemas/records';
 import { parseTimestamp } from '../../storage/timestamps';
 import { hasExpired } from '../history/expiry';
 import { selectRecords, selectTest, selectTestChain } from '../history/historySelectors';
@@ -31,15 +31,20 @@ function getInputSteps(dose: PlannedDose, record: MeasurementRecord): TestStep[]
   }
 }
 
-/** Returns the steps whose values in the test `parentId` predate a dose that changes them. */
-function selectTreatedSteps(state: RootState, parentId: string | null): TestStep[] {
-  const parent = selectTest(state, parentId);
+/** Returns the records newer than `parent`, except the one that `draft` corrects. */
+function selectLaterRecords(state: RootState, draft: Draft, parent: TestRecord): HistoryRecord[] {
+  const records = selectRecords(state);
+  return records.slice(0, records.indexOf(parent)).filter(({ id }) => id !== draft.id);
+}
+
+/** Returns the steps whose values in the parent of `draft` predate a dose that changes them. */
+function selectTreatedSteps(state: RootState, draft: Draft): TestStep[] {
+  const parent = selectTest(state, draft.parentSessionId);
   if (!parent) return [];
 
-  const records = selectRecords(state);
-  const laterDoses = records.slice(0, records.indexOf(parent)).flatMap(({ doses }) => doses);
+  const laterDoses = selectLaterRecords(state, draft, parent).flatMap(({ doses }) => doses);
   // An untouched value passes from each re-test to the next, so its dose may be an ancestor's.
-  const chainSteps = selectTestChain(state, parentId).flatMap((test) =>
+  const chainSteps = selectTestChain(state, parent.id).flatMap((test) =>
     getAffectedSteps(test.doses).filter(
       (step) => test[READING_FIELDS[step]] === parent[READING_FIELDS[step]],
     ),
@@ -48,25 +53,26 @@ function selectTreatedSteps(state: RootState, parentId: string | null): TestStep
 }
 
 /** Prefilled values are valid only while their test is the newest record, unexpired and complete. */
-function hasPrefillExpired(state: RootState, parentId: string | null, nowMs: number): boolean {
-  if (parentId === null) return false;
-  const parent = selectTest(state, parentId);
-  if (!parent || parent !== selectRecords(state)[0]) return true;
+function hasPrefillExpired(state: RootState, draft: Draft, nowMs: number): boolean {
+  if (draft.parentSessionId === null) return false;
+  const parent = selectTest(state, draft.parentSessionId);
+  if (!parent || selectLaterRecords(state, draft, parent).length > 0) return true;
   return parent.hasMissingDoses === true || hasExpired(parent, nowMs);
 }
 
 /** Returns the first `UnconfirmedReading` of `draft`, which would be saved as `record`. */
 export function findUnconfirmedReading(
   state: RootState,
-  { type, settingsSnapshot: settings, confirmedSteps, parentSessionId }: Draft,
+  draft: Draft,
   record: MeasurementRecord,
 ): UnconfirmedReading | null {
+  const { type, settingsSnapshot: settings, confirmedSteps } = draft;
   const pendingDoses = record.doses.filter(isDosePending);
   const inputSteps = pendingDoses.flatMap((dose) => getInputSteps(dose, record));
   const hasAcid = pendingDoses.some(({ chemical }) => isAcid(chemical));
   const { isSafe } = getBathingStatus(record, settings.sanitizer);
-  const treatedSteps = selectTreatedSteps(state, parentSessionId);
-  const isExpired = hasPrefillExpired(state, parentSessionId, parseTimestamp(record.createdAt));
+  const treatedSteps = selectTreatedSteps(state, draft);
+  const isExpired = hasPrefillExpired(state, draft, parseTimestamp(record.createdAt));
 
   for (const step of getTestSteps(type, settings)) {
     if (confirmedSteps.includes(step)) continue;
