@@ -26,7 +26,7 @@ function createBrowserNotifications(mode: string | null): NotificationScheduler 
   const status: DeliveryStatus = mode === 'denied' || mode === 'inexact' ? mode : 'exact';
   const resolveCall = async (): Promise<void> => {};
   return {
-    requestPermission: async () => status,
+    requestPermission: resolveCall,
     getDeliveryStatus: async () => status,
     async scheduleTimerNotification() {
       if (mode === 'failing') {

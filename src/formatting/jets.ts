@@ -19,15 +19,15 @@ export function formatAerationDuration(plan: DosePlan): string {
   return hasStalled(plan, 'weak_aeration') ? 'several hours' : '45 minutes';
 }
 
-/** What to do once the timer of `plan` has ended. */
-export function formatNextAction({ doses }: DosePlan): string {
-  const nextDose = doses.find(isDosePending);
+/** What to do once the timer of `plan` has ended. A locked plan has no next dose. */
+export function formatNextAction({ doses }: DosePlan, isLocked: boolean = false): string {
+  const nextDose = isLocked ? undefined : doses.find(isDosePending);
   const isBromideReserve = doses.some(({ parameter }) => parameter === 'NaBr');
   if (!nextDose) return `Time to ${isBromideReserve ? 'test' : 're-test'} your water`;
   if (!nextDose.isSecondHalf) return 'Add the next dose, or re-test';
   return isBromideReserve ? 'Add the second half' : 'Add the second half, or do a quick check';
 }
 
-export function formatTimerNotification(plan: DosePlan): Message {
-  return { title: 'Jets timer finished', body: `${formatNextAction(plan)}.` };
+export function formatTimerNotification(nextAction: string): Message {
+  return { title: 'Jets timer finished', body: `${nextAction}.` };
 }

@@ -15,6 +15,9 @@ export interface Clock {
 /** `inexact` means that notifications are allowed but Android denies exact alarms. */
 export type DeliveryStatus = 'exact' | 'inexact' | 'denied';
 
+/** Android lets the owner turn off each of these alone. */
+export type NotificationChannel = 'timer' | 'reminders';
+
 export interface ScheduledNotification {
   timestampMs: number;
   title: string;
@@ -28,9 +31,9 @@ interface ScheduledReminder extends ScheduledNotification {
 
 export interface NotificationScheduler {
   /** Shows the system permission prompt if the system still allows one. */
-  requestPermission(): Promise<DeliveryStatus>;
+  requestPermission(): Promise<void>;
   /** Reads the current permissions without a prompt. */
-  getDeliveryStatus(): Promise<DeliveryStatus>;
+  getDeliveryStatus(channel: NotificationChannel): Promise<DeliveryStatus>;
   /** Replaces the single timer notification and returns its id. Rejects on a past timestamp. */
   scheduleTimerNotification(notification: ScheduledNotification): Promise<string>;
   /** Removes the timer notification, whether pending or already displayed. */

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DeliveryStatus } from '../services/types';
+import type { DeliveryStatus, NotificationChannel } from '../services/types';
 
 /** The outcome of the last attempt to schedule a notification. It is not persisted. */
 type NotificationStatus = DeliveryStatus | 'failed' | 'unknown';
@@ -9,7 +9,7 @@ export interface NotificationOutcome {
   notificationId: string | null;
 }
 
-const initialState: Record<'timer' | 'reminders', NotificationStatus> = {
+const initialState: Record<NotificationChannel, NotificationStatus> = {
   timer: 'unknown',
   reminders: 'unknown',
 };

@@ -1,7 +1,7 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/types';
+import { hasExpired } from '../storage/expiry';
 import { openRepository } from '../storage/openRepository';
-import { hasExpired } from './history/expiry';
 import { saveState, selectPersistedData } from './persistence';
 import { deletedDoseCleared } from './preferencesSlice';
 import { rootReducer } from './rootReducer';
@@ -34,10 +34,7 @@ export async function openStore(services: Services): Promise<AppStore> {
   });
 
   const deletedDoseAppliedAt = data.preferences.deletedDose?.appliedAt;
-  if (
-    deletedDoseAppliedAt &&
-    hasExpired({ createdAt: deletedDoseAppliedAt }, services.clock.getNowMs())
-  ) {
+  if (deletedDoseAppliedAt && hasExpired(deletedDoseAppliedAt, services.clock.getNowMs())) {
     store.dispatch(deletedDoseCleared());
   }
   return store;

@@ -29,6 +29,12 @@ it('omits a dose that was not applied', () => {
   );
 });
 
+it('rounds a diluted borate level', () => {
+  const test = buildTest({ boratePpm: 15.000000000000002 });
+
+  expect(formatShareText(test, buildSettings())).toContain('Borates: 15 ppm');
+});
+
 it('omits what an imported test lacks', () => {
   const text = formatShareText(buildImportedRecord({ taPpm: null }), buildSettings());
 

@@ -1,8 +1,9 @@
-import { format } from 'date-fns/format';
 import type { Settings } from '../chemistry/settings';
 import { listReadings } from '../chemistry/testSteps';
 import { formatDualAmount } from '../formatting/amounts';
 import { CHEMICAL_NAMES, formatStrength } from '../formatting/chemicals';
+import { formatFullDateTime } from '../formatting/dates';
+import { formatNumber } from '../formatting/numbers';
 import {
   BAND_LABELS,
   formatLsi,
@@ -18,7 +19,7 @@ import type { MeasurementRecord, TestRecord } from '../storage/schemas/records';
 
 function formatIndexLines({ boratePpm, lsi, lsiBand, settingsSnapshot }: TestRecord): string[] {
   return [
-    ...(boratePpm > 0 ? [`Borates: ${boratePpm} ppm`] : []),
+    ...(boratePpm > 0 ? [`Borates: ${formatNumber(boratePpm)} ppm`] : []),
     `${formatLsiCaption(settingsSnapshot)}: ${formatLsi(lsi)} (${BAND_LABELS[lsiBand]})`,
   ];
 }
@@ -39,7 +40,7 @@ export function formatShareText(record: ReadingRecord, currentSettings: Settings
   const settings = record.type === 'imported' ? currentSettings : record.settingsSnapshot;
   const sanitizer = getRecordSanitizer(record) ?? settings.sanitizer;
   return [
-    `Hot tub test, ${format(record.createdAt, 'MMM d, yyyy, h:mm a')}`,
+    `Hot tub test, ${formatFullDateTime(record.createdAt)}`,
     `Volume: ${formatVolume(settings.volume, settings.volumeUnit)}`,
     `Sanitizer: ${SANITIZER_NAMES[sanitizer]}`,
     '',

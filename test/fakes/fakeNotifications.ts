@@ -6,7 +6,7 @@ export function createFakeNotifications(status = 'exact') {
     timerNotification: null,
     reminders: new Map(),
 
-    requestPermission: jest.fn(async () => fake.status),
+    requestPermission: jest.fn(async () => {}),
     getDeliveryStatus: async () => fake.status,
     async scheduleTimerNotification(notification) {
       if (fake.shouldFail) throw new Error('scheduleTimerNotification failed');

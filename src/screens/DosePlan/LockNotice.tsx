@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { hasStartedTreatment } from '../../store/plan/doseQueue';
-import type { PlanLock } from '../../store/plan/usePlanLock';
+import type { PlanLock } from '../../store/plan/planLock';
 
 const LOCK_MESSAGES: Record<PlanLock, string> = {
   test: 'There is a newer test.',
@@ -20,8 +20,12 @@ const LOCK_MESSAGES: Record<PlanLock, string> = {
 };
 
 function formatLock(lock: PlanLock, record: PlanRecord): string {
-  if (lock !== 'setup_changed' || record.type !== 'water_change') return LOCK_MESSAGES[lock];
+  if (record.type !== 'water_change') return LOCK_MESSAGES[lock];
   // No test measures the bromide reserve, so a test cannot plan it again.
+  if (lock === 'addition') {
+    return 'You have logged sodium bromide since. Follow the label if the reserve needs more.';
+  }
+  if (lock !== 'setup_changed') return LOCK_MESSAGES[lock];
   return hasStartedTreatment(record)
     ? 'Its amounts were for your old volume. Follow the label for the rest of the bromide.'
     : 'Its amounts were for your old volume. Delete this water change in the Vault, then record it again.';

@@ -56,14 +56,13 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       authorizationStatus: AUTHORIZATION[permission],
     });
 
-    expect(await scheduler.requestPermission()).toBe(expectedStatus);
-    expect(await scheduler.getDeliveryStatus()).toBe(expectedStatus);
+    expect(await scheduler.getDeliveryStatus('timer')).toBe(expectedStatus);
   });
 
   it('reads the delivery status without a prompt', async () => {
     const { scheduler, nativeModule } = loadScheduler(platform);
 
-    await scheduler.getDeliveryStatus();
+    await scheduler.getDeliveryStatus('timer');
 
     expect(nativeModule.requestPermission).not.toHaveBeenCalled();
   });
@@ -85,12 +84,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await expect(scheduler.scheduleTimerNotification(pastTimer)).rejects.toThrow('in the future');
   });
 
-  it('rejects when the system fails to schedule', async () => {
+  it.each([
+    ['scheduleTimerNotification', TIMER],
+    ['scheduleReminder', REMINDER],
+  ])('rejects %s when the system fails to schedule', async (methodName, notification) => {
     const { scheduler, nativeModule } = loadScheduler(platform);
     nativeModule.createTriggerNotification.mockRejectedValue(new Error('disk is full'));
 
-    await expect(scheduler.scheduleTimerNotification(TIMER)).rejects.toThrow('disk is full');
-    await expect(scheduler.scheduleReminder(REMINDER)).rejects.toThrow('disk is full');
+    await expect(scheduler[methodName](notification)).rejects.toThrow('disk is full');
   });
 
   it.each([
@@ -112,15 +113,21 @@ describe('Android', () => {
   it('reports inexact delivery when exact alarms are denied', async () => {
     const { scheduler } = loadScheduler('android', { alarm: ALARM_SETTING.disabled });
 
-    expect(await scheduler.getDeliveryStatus()).toBe('inexact');
+    expect(await scheduler.getDeliveryStatus('timer')).toBe('inexact');
   });
 
-  it('reports denied delivery when only the timer channel is blocked', async () => {
-    const { scheduler, nativeModule } = loadScheduler('android');
-    nativeModule.isChannelBlocked.mockImplementation(async (id) => id === 'jets-timer-v1');
+  it.each([
+    ['timer', 'denied'],
+    ['reminders', 'exact'],
+  ] as const)(
+    'reports %s delivery as %s when the timer channel is blocked',
+    async (channel, expectedStatus) => {
+      const { scheduler, nativeModule } = loadScheduler('android');
+      nativeModule.isChannelBlocked.mockImplementation(async (id) => id === 'jets-timer-v1');
 
-    expect(await scheduler.getDeliveryStatus()).toBe('denied');
-  });
+      expect(await scheduler.getDeliveryStatus(channel)).toBe(expectedStatus);
+    },
+  );
 
   it('creates a high-importance timer channel with a sound', async () => {
     const { scheduler, nativeModule } = loadScheduler('android');

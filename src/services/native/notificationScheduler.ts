@@ -7,10 +7,14 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
   type AndroidChannel,
-  type NotificationSettings,
 } from 'react-native-notify-kit';
 
-import type { DeliveryStatus, NotificationScheduler, ScheduledNotification } from '../types';
+import type {
+  DeliveryStatus,
+  NotificationChannel,
+  NotificationScheduler,
+  ScheduledNotification,
+} from '../types';
 
 const TIMER_NOTIFICATION_ID = 'jets-timer';
 
@@ -18,17 +22,19 @@ const TIMER_NOTIFICATION_ID = 'jets-timer';
 const SMALL_ICON_NAME = 'ic_notification';
 
 // Android fixes a channel's sound and importance at creation. Changing either needs a new `id`.
-const TIMER_CHANNEL: AndroidChannel = {
-  id: 'jets-timer-v1',
-  name: 'Jets timer',
-  importance: AndroidImportance.HIGH,
-  sound: 'default',
-};
-const REMINDER_CHANNEL: AndroidChannel = {
-  id: 'reminders-v1',
-  name: 'Reminders',
-  importance: AndroidImportance.DEFAULT,
-  sound: 'default',
+const CHANNELS: Record<NotificationChannel, AndroidChannel> = {
+  timer: {
+    id: 'jets-timer-v1',
+    name: 'Jets timer',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  },
+  reminders: {
+    id: 'reminders-v1',
+    name: 'Reminders',
+    importance: AndroidImportance.DEFAULT,
+    sound: 'default',
+  },
 };
 
 interface ScheduleOptions {
@@ -68,25 +74,27 @@ async function scheduleNotification(
 }
 
 /** Only AUTHORIZED is audible: PROVISIONAL delivers silently and NOT_DETERMINED not at all. */
-async function resolveDeliveryStatus(settings: NotificationSettings): Promise<DeliveryStatus> {
+async function getDeliveryStatus(channel: NotificationChannel): Promise<DeliveryStatus> {
+  const settings = await notifee.getNotificationSettings();
   if (settings.authorizationStatus !== AuthorizationStatus.AUTHORIZED) return 'denied';
-  if (await notifee.isChannelBlocked(TIMER_CHANNEL.id)) return 'denied';
+  if (await notifee.isChannelBlocked(CHANNELS[channel].id)) return 'denied';
   return settings.android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'exact';
 }
 
 export function createNotificationScheduler(): NotificationScheduler {
   return {
-    requestPermission: async () =>
-      resolveDeliveryStatus(await notifee.requestPermission({ badge: false, carPlay: false })),
+    async requestPermission() {
+      await notifee.requestPermission({ badge: false, carPlay: false });
+    },
 
-    getDeliveryStatus: async () => resolveDeliveryStatus(await notifee.getNotificationSettings()),
+    getDeliveryStatus,
 
     // While exact alarms are denied the library sets an inexact alarm instead, and it replaces that
     // alarm when the permission is granted.
     scheduleTimerNotification: (notification) =>
       scheduleNotification(notification, {
         id: TIMER_NOTIFICATION_ID,
-        channel: TIMER_CHANNEL,
+        channel: CHANNELS.timer,
         alarmType: AlarmType.SET_ALARM_CLOCK,
         repeatFrequency: RepeatFrequency.NONE,
       }),
@@ -96,7 +104,7 @@ export function createNotificationScheduler(): NotificationScheduler {
     async scheduleReminder(reminder) {
       await scheduleNotification(reminder, {
         id: reminder.id,
-        channel: REMINDER_CHANNEL,
+        channel: CHANNELS.reminders,
         alarmType: AlarmType.SET_AND_ALLOW_WHILE_IDLE,
         repeatFrequency: reminder.isWeekly ? RepeatFrequency.WEEKLY : RepeatFrequency.NONE,
       });

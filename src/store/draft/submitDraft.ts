@@ -1,8 +1,8 @@
 import type { TestStep } from '../../chemistry/testSteps';
+import { hasExpired } from '../../storage/expiry';
 import type { Draft } from '../../storage/schemas/draft';
 import { isMeasurementRecord, type MeasurementRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
-import { hasExpired } from '../history/expiry';
 import {
   selectNextTimestamp,
   selectRecord,
@@ -32,7 +32,7 @@ function isDraftStale(state: RootState, draft: Draft, nowMs: number): boolean {
   const hasLaterEvent = eventTimestamps.some(
     (timestamp) => timestamp && timestamp > draft.createdAt && timestamp <= createTimestamp(nowMs),
   );
-  return !draft.isCorrection && (hasExpired(draft, nowMs) || hasLaterEvent);
+  return !draft.isCorrection && (hasExpired(draft.createdAt, nowMs) || hasLaterEvent);
 }
 
 function createRecordFromDraft(state: RootState, draft: Draft, nowMs: number): MeasurementRecord {

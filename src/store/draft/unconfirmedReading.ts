@@ -3,10 +3,10 @@ import { isDosePending, type PlannedDose } from '../../chemistry/dose';
 import { isAcid } from '../../chemistry/rateTable';
 import { isShockRequired } from '../../chemistry/sanitizerDose';
 import { getTestSteps, READING_FIELDS, type TestStep } from '../../chemistry/testSteps';
+import { hasExpired } from '../../storage/expiry';
 import type { Draft } from '../../storage/schemas/draft';
 import type { HistoryRecord, MeasurementRecord, TestRecord } from '../../storage/schemas/records';
 import { parseTimestamp } from '../../storage/timestamps';
-import { hasExpired } from '../history/expiry';
 import { selectRecords, selectTest, selectTestChain } from '../history/historySelectors';
 import type { RootState } from '../types';
 import { getAffectedSteps } from './affectedSteps';
@@ -57,7 +57,7 @@ function hasPrefillExpired(state: RootState, draft: Draft, nowMs: number): boole
   if (draft.parentSessionId === null) return false;
   const parent = selectTest(state, draft.parentSessionId);
   if (!parent || selectLaterRecords(state, draft, parent).length > 0) return true;
-  return parent.hasMissingDoses === true || hasExpired(parent, nowMs);
+  return parent.hasMissingDoses === true || hasExpired(parent.createdAt, nowMs);
 }
 
 /** Returns the first `UnconfirmedReading` of `draft`, which would be saved as `record`. */

@@ -9,7 +9,7 @@ import {
 } from '../../../test/builders';
 import { openTestStore } from '../../../test/openTestStore';
 import { buildTimer, listRecordIds } from '../../../test/storageHelpers';
-import { selectEventLock } from '../plan/usePlanLock';
+import { selectEventLock } from '../plan/planLock';
 import { redateFutureRecords } from './futureDates';
 
 const NEXT_MONTH = buildTimestamp(30 * DAY_MS);

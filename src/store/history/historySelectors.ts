@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { hasExpired } from '../../storage/expiry';
 import {
   isMeasurementRecord,
   isTestRecord,
@@ -8,7 +9,6 @@ import {
 } from '../../storage/schemas/records';
 import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
 import type { RootState } from '../types';
-import { hasExpired } from './expiry';
 
 /** Newest first. */
 export function selectRecords(state: RootState): HistoryRecord[] {
@@ -21,7 +21,7 @@ export function selectRecords(state: RootState): HistoryRecord[] {
  */
 export function selectNextTimestamp(state: RootState, nowMs: number): string {
   const [newestRecord] = selectRecords(state);
-  if (!newestRecord || hasExpired(newestRecord, nowMs)) return createTimestamp(nowMs);
+  if (!newestRecord || hasExpired(newestRecord.createdAt, nowMs)) return createTimestamp(nowMs);
   return createTimestamp(Math.max(nowMs, parseTimestamp(newestRecord.createdAt)));
 }
 

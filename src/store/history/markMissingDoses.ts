@@ -1,8 +1,8 @@
+import { hasExpired } from '../../storage/expiry';
 import type { Dose } from '../../storage/schemas/dose';
 import type { HistoryRecord, PlanRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
 import { getDoseQueue } from '../plan/doseQueue';
-import { hasExpired } from './expiry';
 
 /** Returns whether `record` could still offer a dose or a verdict that `dose` has invalidated. */
 function isInvalidatedBy(record: PlanRecord, dose: Dose, nowMs: number): boolean {
@@ -10,7 +10,7 @@ function isInvalidatedBy(record: PlanRecord, dose: Dose, nowMs: number): boolean
   if (record.type === 'water_change') {
     return dose.parameter === 'NaBr' && getDoseQueue(record).length > 0;
   }
-  return record.type !== 'addition' && !hasExpired(record, nowMs);
+  return record.type !== 'addition' && !hasExpired(record.createdAt, nowMs);
 }
 
 /**

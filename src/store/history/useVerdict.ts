@@ -1,12 +1,12 @@
 import { formatVerdict, type Verdict, type VerdictExpiry } from '../../formatting/verdict';
 import { useClockSelector } from '../../services/clockHooks';
 import { isDoseApplied } from '../../storage/appliedAmount';
+import { hasExpired } from '../../storage/expiry';
 import type { HistoryRecord, MeasurementRecord } from '../../storage/schemas/records';
 import { useAppSelector } from '../hooks';
 import { selectLastAppliedDose } from '../plan/planSelectors';
 import { selectSettings } from '../settingsSlice';
 import type { RootState } from '../types';
-import { hasExpired } from './expiry';
 import { selectRecords } from './historySelectors';
 
 const EXPIRY_BY_NEWER_RECORD: Record<HistoryRecord['type'], VerdictExpiry> = {
@@ -40,6 +40,8 @@ export function selectEventExpiry(
 /** Returns the bathing verdict of `record` as it stands now. */
 export function useVerdict(record: MeasurementRecord): Verdict {
   const eventExpiry = useAppSelector((state) => selectEventExpiry(state, record));
-  const timeExpiry = useClockSelector((nowMs) => (hasExpired(record, nowMs) ? 'timeout' : null));
+  const timeExpiry = useClockSelector((nowMs) =>
+    hasExpired(record.createdAt, nowMs) ? 'timeout' : null,
+  );
   return formatVerdict(record, eventExpiry ?? timeExpiry);
 }

@@ -19,6 +19,14 @@ export const selectLatestWaterChange = createSelector([selectRecords], (records)
   records.find((record) => record.type === 'water_change'),
 );
 
+/** Returns the newest water change, or a later addition of sodium bromide. */
+export const selectLatestBromideChange = createSelector([selectRecords], (records) =>
+  records.find(
+    ({ type, doses }) =>
+      type === 'water_change' || (type === 'addition' && doses[0]?.parameter === 'NaBr'),
+  ),
+);
+
 /** Returns the id of the newest test, unless a water change has made its readings irrelevant. */
 export const selectRetestableId = createSelector([selectRecords], (records) => {
   const record = records.find(({ type }) => type === 'test' || type === 'water_change');

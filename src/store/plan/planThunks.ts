@@ -1,13 +1,13 @@
 import { isDosePending } from '../../chemistry/dose';
 import { isDoseApplied } from '../../storage/appliedAmount';
+import { hasExpired } from '../../storage/expiry';
 import type { Dose } from '../../storage/schemas/dose';
 import { isMeasurementRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
 import { recalculateDoses } from '../draft/mergeCorrection';
-import { hasExpired } from '../history/expiry';
 import { selectPlanRecord } from '../history/historySelectors';
 import { updateRecord } from '../history/updateRecord';
-import { rewindJetsTimer, startJetsTimer, syncTimerNotification } from '../timer/timerThunks';
+import { rewindJetsTimer, startJetsTimer } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
 
 function updateDoses(recordId: string, updateOneDose: (dose: Dose) => Dose): AppThunk {
@@ -37,15 +37,9 @@ function isSameOrDependent(dose: Dose, target: Dose): boolean {
 }
 
 export function skipDose(target: Dose): AppThunk {
-  return (dispatch) => {
-    dispatch(
-      updateDoses(target.sessionId, (dose) =>
-        isSameOrDependent(dose, target) && !dose.isRequired ? { ...dose, status: 'skipped' } : dose,
-      ),
-    );
-    // The text of the notification depends on the pending doses.
-    void dispatch(syncTimerNotification());
-  };
+  return updateDoses(target.sessionId, (dose) =>
+    isSameOrDependent(dose, target) && !dose.isRequired ? { ...dose, status: 'skipped' } : dose,
+  );
 }
 
 /**
@@ -66,7 +60,6 @@ export function undoDose(target: Dose): AppThunk {
     dispatch(updateRecord(isMeasurementRecord(reverted) ? recalculateDoses(reverted) : reverted));
 
     if (isDoseApplied(target)) dispatch(rewindJetsTimer(record.id));
-    else void dispatch(syncTimerNotification());
   };
 }
 
@@ -96,7 +89,9 @@ export function resolvePendingDoses(recordId: string, appliedDoseIds: string[]):
 
     // The true time is unknown. While it may be recent, "now" keeps the interval between products.
     const nowMs = clock.getNowMs();
-    const appliedAt = hasExpired(record, nowMs) ? record.createdAt : createTimestamp(nowMs);
+    const appliedAt = hasExpired(record.createdAt, nowMs)
+      ? record.createdAt
+      : createTimestamp(nowMs);
     dispatch(
       updateDoses(recordId, (dose) => {
         if (!isDosePending(dose)) return dose;

@@ -22,7 +22,7 @@ export function syncReminders(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, notifications }) => {
     const reminderSettings = selectReminderSettings(getState());
     try {
-      const status = await notifications.getDeliveryStatus();
+      const status = await notifications.getDeliveryStatus('reminders');
       const reminders =
         status === 'denied' ? [] : getPlannedReminders(getState(), clock.getNowMs());
       for (const id of REMINDER_IDS) {

@@ -1,11 +1,12 @@
 import { JETS_DURATION_MS } from '../../chemistry/dose';
-import { formatTimerNotification } from '../../formatting/jets';
+import { formatNextAction, formatTimerNotification } from '../../formatting/jets';
 import type { NotificationScheduler, ScheduledNotification } from '../../services/types';
 import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
 import { selectPlanRecord } from '../history/historySelectors';
 import { updateRecord } from '../history/updateRecord';
 import { saveState } from '../persistence';
-import type { AppThunk } from '../types';
+import { hasPlanExpired, selectPlanLock } from '../plan/planLock';
+import type { AppThunk, RootState } from '../types';
 import { timerNotificationSynced, type NotificationOutcome } from '../notificationStatusSlice';
 import { timerCleared, timerSet } from './timerSlice';
 
@@ -69,28 +70,39 @@ async function scheduleIfPermitted(
   notifications: NotificationScheduler,
   notification: ScheduledNotification,
 ): Promise<NotificationOutcome> {
-  const status = await notifications.getDeliveryStatus();
+  const status = await notifications.getDeliveryStatus('timer');
   if (status === 'denied') return { status, notificationId: null };
   return { status, notificationId: await notifications.scheduleTimerNotification(notification) };
+}
+
+/** Returns what to do when the timer ends, or null when there is no timer. */
+export function selectTimerNextAction(state: RootState): string | null {
+  const record = selectPlanRecord(state, state.timer?.sessionId ?? null);
+  if (!state.timer || !record) return null;
+  const isExpired = hasPlanExpired(record, parseTimestamp(state.timer.endsAt));
+  return formatNextAction(record, selectPlanLock(state, record, isExpired) !== null);
 }
 
 /** Makes the system notification match the timer. It is idempotent, and never rejects. */
 export function syncTimerNotification(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, notifications }) => {
     const { timer } = getState();
-    const record = selectPlanRecord(getState(), timer?.sessionId ?? null);
+    const nextAction = selectTimerNextAction(getState());
     try {
-      if (!timer || !record) {
+      if (!timer || nextAction === null) {
         await notifications.cancelTimerNotification();
       } else if (parseTimestamp(timer.endsAt) > clock.getNowMs()) {
         const timestampMs = parseTimestamp(timer.endsAt);
-        const notification = { timestampMs, ...formatTimerNotification(record) };
+        const notification = { timestampMs, ...formatTimerNotification(nextAction) };
         dispatch(timerNotificationSynced(await scheduleIfPermitted(notifications, notification)));
       }
     } catch {
       if (timer) dispatch(timerNotificationSynced(FAILED_OUTCOME));
     }
-    // The timer may have been stopped or restarted while the calls above were pending.
-    if (getState().timer?.endsAt !== timer?.endsAt) await dispatch(syncTimerNotification());
+    // The timer or its plan may have changed while the calls above were pending.
+    const isCurrent =
+      getState().timer?.endsAt === timer?.endsAt &&
+      selectTimerNextAction(getState()) === nextAction;
+    if (!isCurrent) await dispatch(syncTimerNotification());
   };
 }

@@ -1,5 +1,5 @@
-import { READING_VALIDITY_MS } from '../../chemistry/dose';
 import { useClockSelector, useHasElapsed } from '../../services/clockHooks';
+import { hasExpired } from '../../storage/expiry';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { parseTimestamp } from '../../storage/timestamps';
 import { selectPlanRecord } from '../history/historySelectors';
@@ -14,9 +14,9 @@ export interface ActiveTimer {
 /** Returns the timer while it runs and for 12 hours after it ends, otherwise null. */
 export function useActiveTimer(): ActiveTimer | null {
   const record = useAppSelector((state) => selectPlanRecord(state, state.timer?.sessionId ?? null));
-  const endsAtMs = useAppSelector(({ timer }) => (timer ? parseTimestamp(timer.endsAt) : 0));
+  const endsAt = useAppSelector(({ timer }) => timer?.endsAt);
+  const endsAtMs = endsAt ? parseTimestamp(endsAt) : 0;
   const hasEnded = useHasElapsed(endsAtMs);
-  // The distance is absolute, because a timer started while the clock was ahead would never end.
-  const isStale = useClockSelector((nowMs) => Math.abs(nowMs - endsAtMs) >= READING_VALIDITY_MS);
+  const isStale = useClockSelector((nowMs) => !endsAt || hasExpired(endsAt, nowMs));
   return record && !isStale ? { record, endsAtMs, hasEnded } : null;
 }

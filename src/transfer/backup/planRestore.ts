@@ -1,6 +1,6 @@
-import { isDosePending, READING_VALIDITY_MS } from '../../chemistry/dose';
+import { isDosePending } from '../../chemistry/dose';
+import { hasExpired } from '../../storage/expiry';
 import type { HistoryRecord } from '../../storage/schemas/records';
-import { parseTimestamp } from '../../storage/timestamps';
 import { visitInChunks, type Task } from '../task';
 
 export interface RestorePlan {
@@ -19,9 +19,7 @@ type RecordsById = Map<string, HistoryRecord>;
  */
 function closeOpenPlan(record: HistoryRecord, nowMs: number): HistoryRecord {
   if (record.type === 'imported') return record;
-  const isCurrent =
-    record.type === 'water_change' ||
-    nowMs - parseTimestamp(record.createdAt) < READING_VALIDITY_MS;
+  const isCurrent = record.type === 'water_change' || !hasExpired(record.createdAt, nowMs);
   const isOpen =
     isCurrent && record.doses.some((dose) => isDosePending(dose) || dose.status === 'skipped');
   return isOpen ? { ...record, hasMissingDoses: true } : record;

@@ -9,8 +9,10 @@ import {
   buildTest,
   buildWaterChange,
 } from '../../../test/builders';
+import { openTestStore } from '../../../test/openTestStore';
 import { LOW_SANITIZER } from '../../../test/scenarios';
-import { selectEventLock } from './usePlanLock';
+import { recordAddition } from '../care/careThunks';
+import { selectEventLock } from './planLock';
 
 describe('the plan of a test', () => {
   const test = buildTest({ id: 'test', values: LOW_SANITIZER });
@@ -50,5 +52,16 @@ describe('the bromide plan of a fill', () => {
     const state = buildPersistedData({ settings, records: [newerRecord, fill] });
 
     expect(selectEventLock(state, fill)).toBe(expectedLock);
+  });
+
+  it.each([
+    ['stays open after an addition of', 'baking_soda', null],
+    ['is locked by an addition of', 'sodium_bromide', 'addition'],
+  ] as const)('%s %s', async (_name, chemical, expectedLock) => {
+    const store = await openTestStore({ settings, records: [fill] });
+
+    store.dispatch(recordAddition(chemical, 45));
+
+    expect(selectEventLock(store.getState(), fill)).toBe(expectedLock);
   });
 });
