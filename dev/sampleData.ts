@@ -1,4 +1,4 @@
-/** Made-up histories for the preview. The app's own planner calculates their doses. */
+/** Sample histories for the preview. The app's own planner calculates their doses. */
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { planSoak, planWaterChange } from '../src/chemistry/carePlans';
 import { isDosePending } from '../src/chemistry/dose';

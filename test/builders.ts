@@ -69,6 +69,10 @@ export function buildTest({
   };
 }
 
+export function buildPastTest(ageDays, options = {}) {
+  return buildTest({ createdAt: buildTimestamp(-ageDays * DAY_MS), ...options });
+}
+
 export function buildQuickCheck(options = {}) {
   return buildTest({ ...options, type: 'quick_check' });
 }

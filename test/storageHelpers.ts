@@ -92,7 +92,7 @@ export async function openItems(items, injectFaults = undefined) {
   return { ...opened, storage, saveChanges };
 }
 
-export async function openSeeded(overrides = {}) {
+export async function openSeededRepository(overrides = {}) {
   return openItems(await buildItems(overrides));
 }
 

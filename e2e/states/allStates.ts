@@ -13,5 +13,7 @@ export const ALL_STATES = {
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
+  /** The narrowest size that does not use the compact layout. */
+  narrow: { width: 360, height: 800 },
   tablet: { width: 820, height: 1180 },
 };

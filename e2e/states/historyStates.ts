@@ -1,5 +1,6 @@
 import {
   applyAllDoses,
+  buildPastTest,
   buildSoak,
   buildTest,
   buildTimestamp,
@@ -9,7 +10,7 @@ import {
 } from '../../test/builders';
 import { swipeLeft } from '../support/swipeLeft';
 import {
-  advanceUntil,
+  advanceTimeAndExpectText,
   chooseOption,
   openHistory,
   openSample,
@@ -23,10 +24,6 @@ const DICHLOR = { dichlorPhase: 'dichlor' };
 
 const swipeParentRow: StateOpener = (app) =>
   swipeLeft(app.page.getByRole('button', { name: PARENT_ROW }));
-
-function buildPastTest(ageDays: number, options = {}) {
-  return buildTest({ createdAt: buildTimestamp(-ageDays * DAY_MS), ...options });
-}
 
 function typeNote(text: string): StateOpener {
   return (app) => app.page.getByRole('textbox').fill(text);
@@ -115,7 +112,7 @@ export const HISTORY_STATES: Record<string, StateOpener> = {
     /After a soak/,
     'See dose',
     'Start jets timer',
-    advanceUntil(46 * MINUTE_MS, '0:00'),
+    advanceTimeAndExpectText(46 * MINUTE_MS, '0:00'),
   ),
   'care-addition': openHistory([], 'Care', /Log an addition/),
   'care-addition-amount': openHistory([], 'Care', /Log an addition/, /Dichlor/),

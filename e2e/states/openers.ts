@@ -1,4 +1,12 @@
-import { buildDraft, buildSettings, buildTest } from '../../test/builders';
+import {
+  applyAllDoses,
+  buildDraft,
+  buildSettings,
+  buildTest,
+  buildTimestamp,
+  HOUR_MS,
+} from '../../test/builders';
+import { UNBALANCED } from '../../test/scenarios';
 import type { AppDriver } from '../support/AppDriver';
 
 export type StateOpener = (app: AppDriver) => Promise<unknown>;
@@ -6,8 +14,12 @@ type Action = string | RegExp | StateOpener;
 
 export const STATUS_CARD = /^(Tested|Checked) /;
 
+export const TREATED_TEST = applyAllDoses(
+  buildTest({ values: UNBALANCED, createdAt: buildTimestamp(-HOUR_MS) }),
+);
+
 /** Returns an opener that launches with `options`, then taps each named button or runs each action. */
-export function openWith(
+export function createStateOpener(
   options: Parameters<AppDriver['launchApp']>[0],
   ...actions: Action[]
 ): StateOpener {
@@ -21,18 +33,22 @@ export function openWith(
 
 /** The current settings are those of the newest record. */
 export function openHistory(records, ...actions: Action[]) {
-  return openWith(
+  return createStateOpener(
     { data: { records, settings: records[0]?.settingsSnapshot ?? buildSettings() } },
     ...actions,
   );
 }
 
 export function openSample(...actions: Action[]) {
-  return openWith({ query: 'sample=three-months' }, ...actions);
+  return createStateOpener({ query: 'sample=three-months' }, ...actions);
 }
 
 export function openWizard(draftOptions, ...actions: Action[]) {
-  return openWith({ data: { draft: buildDraft(draftOptions) } }, /Resume test/, ...actions);
+  return createStateOpener(
+    { data: { draft: buildDraft(draftOptions) } },
+    /Resume test/,
+    ...actions,
+  );
 }
 
 export function openResults(testOptions, ...actions: Action[]) {
@@ -50,7 +66,10 @@ export function chooseOption(
   return (app) => app.tapControl(name, role);
 }
 
-export function advanceUntil(durationMs: number, expectedText: string | RegExp): StateOpener {
+export function advanceTimeAndExpectText(
+  durationMs: number,
+  expectedText: string | RegExp,
+): StateOpener {
   return async (app) => {
     await app.advanceTime(durationMs);
     await app.expectText(expectedText);
@@ -60,4 +79,13 @@ export function advanceUntil(durationMs: number, expectedText: string | RegExp):
 export function scrollToText(text: string | RegExp): StateOpener {
   return (app) =>
     app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export function failStorageMethod(methodName: 'put' | 'delete'): StateOpener {
+  return (app) =>
+    app.page.evaluate((name) => {
+      IDBObjectStore.prototype[name] = () => {
+        throw new Error(`IDBObjectStore.${name} failed`);
+      };
+    }, methodName);
 }

@@ -1,5 +1,4 @@
 import {
-  applyAllDoses,
   buildDraft,
   buildQuickCheck,
   buildTest,
@@ -10,38 +9,30 @@ import {
 import { LOW_SANITIZER, UNBALANCED } from '../../test/scenarios';
 import { INJECTED_ERROR_MESSAGE } from '../support/AppDriver';
 import {
-  advanceUntil,
+  advanceTimeAndExpectText,
   chooseOption,
+  createStateOpener,
+  failStorageMethod,
   openHistory,
   openPlan,
   openResults,
   openSample,
-  openWith,
   openWizard,
   scrollToText,
   STATUS_CARD,
+  TREATED_TEST,
   type StateOpener,
 } from './openers';
 
-const treatedTest = applyAllDoses(
-  buildTest({ values: UNBALANCED, createdAt: buildTimestamp(-HOUR_MS) }),
-);
-const retestDraft = { values: UNBALANCED, parentSessionId: treatedTest.id, confirmedSteps: [] };
+const retestDraft = { values: UNBALANCED, parentSessionId: TREATED_TEST.id, confirmedSteps: [] };
 
 function openRetest(currentStep: string, ...buttonNames: string[]) {
-  return openWith(
-    { data: { records: [treatedTest], draft: buildDraft({ ...retestDraft, currentStep }) } },
+  return createStateOpener(
+    { data: { records: [TREATED_TEST], draft: buildDraft({ ...retestDraft, currentStep }) } },
     /Resume test/,
     ...buttonNames,
   );
 }
-
-const failWrites: StateOpener = (app) =>
-  app.page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new Error('Quota exceeded');
-    };
-  });
 
 const failRendering: StateOpener = (app) =>
   app.page.evaluate((message) => {
@@ -65,14 +56,14 @@ const openWithPendingStorage: StateOpener = async (app) => {
 export const TESTING_STATES: Record<string, StateOpener> = {
   'app-launch': openWithPendingStorage,
   'app-error': openHistory([], failRendering, 'Setup', (app) => app.expectText('Back to Home')),
-  'app-save-failed': openHistory([], failWrites, 'Start Test'),
-  'app-unreadable': openWith({ data: {}, items: { 'sessions:0': '{"version":1,' } }),
+  'app-save-failed': openHistory([], failStorageMethod('put'), 'Start Test'),
+  'app-unreadable': createStateOpener({ data: {}, items: { 'sessions:0': '{"version":1,' } }),
   'app-about': openHistory([], 'About'),
 
-  'setup-first-launch': openWith({}),
-  'setup-invalid-gallons': openWith({}, 'Save'),
-  'setup-invalid-liters': openWith({}, chooseOption('Liters'), 'Save'),
-  'setup-estimate': openWith({}, 'Not sure?'),
+  'setup-first-launch': createStateOpener({}),
+  'setup-invalid-gallons': createStateOpener({}, 'Save'),
+  'setup-invalid-liters': createStateOpener({}, chooseOption('Liters'), 'Save'),
+  'setup-estimate': createStateOpener({}, 'Not sure?'),
   'setup-editing': openHistory([], 'Setup', chooseOption('Liters')),
   'setup-bromine-granular': openHistory(
     [],
@@ -97,16 +88,16 @@ export const TESTING_STATES: Record<string, StateOpener> = {
     buildTest({ settings: { surface: 'basic' }, createdAt: buildTimestamp(-20 * HOUR_MS) }),
   ]),
   'home-future-date': openHistory([buildTest({ createdAt: buildTimestamp(48 * HOUR_MS) })]),
-  'home-plan-closed': openWith({
+  'home-plan-closed': createStateOpener({
     data: { records: [buildTest({ values: UNBALANCED, settings: { volume: 800 } })] },
   }),
-  'home-resume': openWith({ data: { draft: buildDraft({ currentStep: 'alkalinity' }) } }),
+  'home-resume': createStateOpener({ data: { draft: buildDraft({ currentStep: 'alkalinity' }) } }),
   'home-timer-running': openPlan({ values: UNBALANCED }, 'Start jets timer', 'Home'),
   'home-timer-ended': openPlan(
     { values: LOW_SANITIZER },
     'Start jets timer',
     'Home',
-    advanceUntil(46 * MINUTE_MS, 'Jets timer finished'),
+    advanceTimeAndExpectText(46 * MINUTE_MS, 'Jets timer finished'),
   ),
 
   'wizard-temperature': openWizard({}),
@@ -140,7 +131,7 @@ export const TESTING_STATES: Record<string, StateOpener> = {
   }),
   'results-off-scale': openResults({ values: { alkalinity: 1 } }),
   'results-changes': openHistory(
-    [buildTest({ parentSessionId: treatedTest.id }), treatedTest],
+    [buildTest({ parentSessionId: TREATED_TEST.id }), TREATED_TEST],
     STATUS_CARD,
   ),
   'results-quick-check': openHistory([buildQuickCheck()], STATUS_CARD),

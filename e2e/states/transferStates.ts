@@ -13,7 +13,14 @@ import {
   PARTLY_VALID_CSV,
   POOL_MATH_CSV,
 } from '../../test/fixtures/transferFiles';
-import { openHistory, openSample, openWith, scrollToText, type StateOpener } from './openers';
+import {
+  createStateOpener,
+  failStorageMethod,
+  openHistory,
+  openSample,
+  scrollToText,
+  type StateOpener,
+} from './openers';
 
 const YOUR_DATA = ['Setup', /Your data/];
 const RESTORE = [...YOUR_DATA, /Restore a backup/];
@@ -60,19 +67,10 @@ const suspendTask: StateOpener = (app) =>
     };
   });
 
-function failStorageMethod(methodName: 'put' | 'delete'): StateOpener {
-  return (app) =>
-    app.page.evaluate((name) => {
-      IDBObjectStore.prototype[name] = () => {
-        throw new Error(`IDBObjectStore.${name} failed`);
-      };
-    }, methodName);
-}
-
 /** The states of Your data and of each transfer. */
 export const TRANSFER_STATES: Record<string, StateOpener> = {
   'data-setup-row': openSample('Setup', scrollToText('Your data')),
-  'data-first-launch-row': openWith({}, scrollToText('Restore a backup')),
+  'data-first-launch-row': createStateOpener({}, scrollToText('Restore a backup')),
   'data-menu': openSample(...YOUR_DATA),
   'data-menu-empty': openHistory([], ...YOUR_DATA),
 
@@ -93,7 +91,7 @@ export const TRANSFER_STATES: Record<string, StateOpener> = {
     ...RESTORE,
     chooseFile(BACKUP, 'entries to restore'),
   ),
-  'data-restore-first-launch': openWith(
+  'data-restore-first-launch': createStateOpener(
     {},
     /Restore a backup/,
     chooseFile(BACKUP, 'entries to restore'),
@@ -108,7 +106,7 @@ export const TRANSFER_STATES: Record<string, StateOpener> = {
     ...RESTORE,
     chooseFile(buildBackupText({ version: 2 }), /newer Dropwise/),
   ),
-  'data-restore-done': openWith(
+  'data-restore-done': createStateOpener(
     {},
     /Restore a backup/,
     chooseFile(BACKUP, 'entries to restore'),

@@ -1,4 +1,4 @@
-import { applyAllDoses, buildTest, buildTimestamp, HOUR_MS, MINUTE_MS } from '../../test/builders';
+import { buildTest, buildTimestamp, HOUR_MS, MINUTE_MS } from '../../test/builders';
 import {
   HIGH_ALKALINITY,
   HIGH_ALKALINITY_LOW_PH,
@@ -7,24 +7,21 @@ import {
   UNBALANCED,
 } from '../../test/scenarios';
 import {
-  advanceUntil,
+  advanceTimeAndExpectText,
   chooseOption,
+  createStateOpener,
   openHistory,
   openPlan,
-  openWith,
   scrollToText,
   STATUS_CARD,
+  TREATED_TEST,
   type StateOpener,
 } from './openers';
-
-const parentTest = applyAllDoses(
-  buildTest({ values: UNBALANCED, createdAt: buildTimestamp(-HOUR_MS) }),
-);
 
 function openTimerWithNotifications(mode: string, ...buttonNames: string[]) {
   const data = { records: [buildTest({ values: LOW_SANITIZER })] };
   const waitForStatus: StateOpener = (app) => app.expectText(/alert/);
-  return openWith(
+  return createStateOpener(
     { data, query: `notifications=${mode}` },
     /Open dose plan/,
     'Start jets timer',
@@ -61,7 +58,7 @@ export const TREATMENT_STATES: Record<string, StateOpener> = {
   }),
   'plan-nothing-to-add': openPlan({}),
   'plan-finished': openHistory(
-    [buildTest({ parentSessionId: parentTest.id }), parentTest],
+    [buildTest({ parentSessionId: TREATED_TEST.id }), TREATED_TEST],
     STATUS_CARD,
     'See dose plan',
   ),
@@ -78,7 +75,7 @@ export const TREATMENT_STATES: Record<string, StateOpener> = {
     'Done, re-test',
     chooseOption(/Liquid chlorine/, 'checkbox'),
   ),
-  'plan-setup-changed': openWith(
+  'plan-setup-changed': createStateOpener(
     { data: { records: [buildTest({ values: UNBALANCED, settings: { volume: 800 } })] } },
     /Dose plan closed/,
   ),
@@ -87,22 +84,22 @@ export const TREATMENT_STATES: Record<string, StateOpener> = {
   'timer-air-off': openPlan(
     { values: UNBALANCED },
     'Start jets timer',
-    advanceUntil(4 * MINUTE_MS, '41:00'),
+    advanceTimeAndExpectText(4 * MINUTE_MS, '41:00'),
   ),
   'timer-air-on': openPlan(
     { values: HIGH_ALKALINITY_LOW_PH },
     'Start jets timer',
-    advanceUntil(12.75 * MINUTE_MS, '32:15'),
+    advanceTimeAndExpectText(12.75 * MINUTE_MS, '32:15'),
   ),
   'timer-next-dose': openPlan(
     { values: UNBALANCED },
     'Start jets timer',
-    advanceUntil(11 * MINUTE_MS, 'You can add it now'),
+    advanceTimeAndExpectText(11 * MINUTE_MS, 'You can add it now'),
   ),
   'timer-ended': openPlan(
     { values: LOW_SANITIZER },
     'Start jets timer',
-    advanceUntil(46 * MINUTE_MS, '0:00'),
+    advanceTimeAndExpectText(46 * MINUTE_MS, '0:00'),
   ),
   'timer-denied-prompt': openTimerWithNotifications('denied'),
   'timer-denied': openTimerWithNotifications('denied', 'Not now'),

@@ -1,4 +1,4 @@
-/** Plans for the jobs between full tests. */
+/** Plans for quick checks, soaks and water changes. */
 import { adviseOnSanitizer, type Advice } from './advice';
 import { isDosePending, STAGED_FRACTION, stageDose, type PlannedDose } from './dose';
 import { findSanitizerGate, MIN_PH_FOR_SANITIZER } from './gates';

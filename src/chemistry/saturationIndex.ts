@@ -11,7 +11,7 @@ export const LSI_BANDS = [
 export type LsiBand = (typeof LSI_BANDS)[number];
 
 export const BALANCED_LSI: Range = { min: -0.1, max: 0.1 };
-const SLIGHTLY_UNBALANCED_LSI: Range = { min: -0.3, max: 0.3 };
+export const SLIGHTLY_UNBALANCED_LSI: Range = { min: -0.3, max: 0.3 };
 
 /** Interpolates the [°F, factor] table, and extends its end segments. */
 function getTemperatureFactor(tempF: number): number {

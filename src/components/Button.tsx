@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, type ColorName } from '../theme/colors';
 import { radii, spacing, targetSizes } from '../theme/layout';
+import { maxFontScales } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,9 +15,6 @@ const VARIANTS = {
   secondaryDanger: { backgroundColor: colors.surfaceRaised, color: 'danger' },
   text: { backgroundColor: 'transparent', color: 'accent' },
 } as const satisfies Record<string, { backgroundColor: string; color: ColorName }>;
-
-/** Keeps a row of buttons, and the counter above it, on screen at the largest text size. */
-const MAX_LABEL_SCALE = 1.4;
 
 interface Props {
   label: string;
@@ -55,12 +53,12 @@ export function Button({
           variant={variant === 'text' ? 'bodyStrong' : 'button'}
           color={color}
           isCentered
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          maxFontSizeMultiplier={maxFontScales.control}
         >
           {label}
         </AppText>
         {hint !== undefined && (
-          <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={maxFontScales.control}>
             {hint}
           </AppText>
         )}

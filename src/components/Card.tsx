@@ -18,5 +18,7 @@ export const cardStyles = StyleSheet.create({
     borderColor: applyOpacity(colors.border, 0.6),
     backgroundColor: colors.surface,
   },
+  /** Takes the free height of a screen, with its content at the top and bottom. */
+  expanded: { flexGrow: 1, justifyContent: 'space-between' },
   highlighted: { borderColor: colors.accent },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
+import { maxFontScales } from '../theme/typography';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { Field } from './Field';
@@ -24,9 +25,15 @@ export function ChoiceCards<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > maxFontScales.control;
   return (
     <Field label={label}>
-      <Row role="radiogroup" aria-label={label} gap="sm" style={styles.group}>
+      <Row
+        role="radiogroup"
+        aria-label={label}
+        gap="sm"
+        style={[styles.group, isStacked && styles.stackedGroup]}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -37,7 +44,12 @@ export function ChoiceCards<Value>({
               aria-label={option.label}
               accessibilityHint={option.description}
               onPress={() => onChange(option.value)}
-              style={[cardStyles.card, styles.card, isSelected && styles.selectedCard]}
+              style={[
+                cardStyles.card,
+                styles.card,
+                !isStacked && styles.column,
+                isSelected && styles.selectedCard,
+              ]}
             >
               <Row isSpread gap="xs">
                 <AppText variant="button">{option.label}</AppText>
@@ -54,6 +66,8 @@ export function ChoiceCards<Value>({
 
 const styles = StyleSheet.create({
   group: { alignItems: 'stretch' },
-  card: { flex: 1, gap: 2, padding: spacing.md, borderRadius: radii.button },
+  stackedGroup: { flexDirection: 'column' },
+  column: { flex: 1 },
+  card: { gap: 2, padding: spacing.md, borderRadius: radii.button },
   selectedCard: { borderColor: colors.accent, backgroundColor: colors.surfaceSelected },
 });

@@ -23,8 +23,8 @@ export function FormSheet({
 }: Props): ReactElement {
   const actions = (
     <Row>
-      <Button label="Cancel" variant="secondary" flex={1} onPress={onCancel} />
-      <Button label={submitLabel} flex={2} onPress={onSubmit} />
+      <Button label="Cancel" variant="secondary" flex={2} onPress={onCancel} />
+      <Button label={submitLabel} flex={3} onPress={onSubmit} />
     </Row>
   );
   return (

@@ -14,6 +14,7 @@ import {
 } from '../formatting/readings';
 import { applyOpacity, colors } from '../theme/colors';
 import { radii, spacing, targetSizes } from '../theme/layout';
+import { maxFontScales } from '../theme/typography';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Row } from './Row';
@@ -47,12 +48,12 @@ export function ReadingRow({
     <>
       <Row gap="sm">
         <View style={styles.name}>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.control}>
             {name}
           </AppText>
           {targetText !== null && <AppText variant="caption">{targetText}</AppText>}
         </View>
-        <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" maxFontSizeMultiplier={maxFontScales.control}>
           {target ? formatReadingValue(step, value, tempUnit) : valueWithUnit}
         </AppText>
         {level && <Badge label={LEVEL_LABELS[level]} color={level} />}

@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, targetSizes } from '../theme/layout';
+import { maxFontScales } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-
-/** The header does not scroll, so its text scales less than the content's. */
-const MAX_TEXT_SCALE = 1.3;
 
 interface Props {
   title: string;
@@ -31,12 +29,12 @@ export function ScreenHeader({ title, subtitle, onBack, closeLabel, action }: Pr
           role="heading"
           variant="bodyStrong"
           isCentered
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.tile}
         >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={maxFontScales.tile}>
             {subtitle}
           </AppText>
         )}

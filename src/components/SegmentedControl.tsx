@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
+import { maxFontScales } from '../theme/typography';
 import { AppText } from './AppText';
 import { Field } from './Field';
 import { Touchable } from './Touchable';
@@ -52,7 +53,7 @@ export function SegmentedControl<Value>({
                 variant="bodyStrong"
                 color={isSelected ? 'accent' : 'textSecondary'}
                 isCentered
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScales.control}
               >
                 {option.label}
               </AppText>

@@ -15,7 +15,7 @@ interface Props {
   body?: string;
   /** Called by the backdrop, Android's back button and the screen reader's escape gesture. */
   onDismiss: () => void;
-  /** The buttons, which stay in view. The last one is the harmless answer. */
+  /** The buttons, which stay in view. In a confirmation, the last one is non-destructive. */
   actions: ReactNode;
   children?: ReactNode;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { clampToRange, roundToStep, type Range } from '../chemistry/numbers';
 import { formatNumber } from '../formatting/numbers';
 import { useIsCompact } from '../theme/layout';
-import type { TextVariant } from '../theme/typography';
+import { maxFontScales, type TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 import { Row } from './Row';
 import { StepperKey } from './StepperKey';
@@ -44,7 +44,7 @@ export function Stepper({
   const valueText = formatValue(value);
   useAnnouncement(`${valueText} ${unit}`);
 
-  const changeBy = (delta: number): void =>
+  const changeValue = (delta: number): void =>
     onChange(clampToRange(roundToStep(value + delta, 0.001), range));
   const keyProps = { fieldName, style: isCompact ? styles.narrowKey : styles.key };
 
@@ -54,15 +54,15 @@ export function Stepper({
         {...keyProps}
         direction="decrease"
         isDisabled={value <= range.min}
-        onPress={() => changeBy(-increment)}
-        onRepeat={() => changeBy(-holdIncrement)}
+        onPress={() => changeValue(-increment)}
+        onRepeat={() => changeValue(-holdIncrement)}
       />
       <View accessible style={styles.value}>
         <AppText
           variant={getValueVariant(valueText, isCompact)}
           isCentered
           isNumeric
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={maxFontScales.numeral}
         >
           {valueText}
         </AppText>
@@ -74,8 +74,8 @@ export function Stepper({
         {...keyProps}
         direction="increase"
         isDisabled={value >= range.max}
-        onPress={() => changeBy(increment)}
-        onRepeat={() => changeBy(holdIncrement)}
+        onPress={() => changeValue(increment)}
+        onRepeat={() => changeValue(holdIncrement)}
       />
     </Row>
   );

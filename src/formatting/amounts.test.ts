@@ -12,18 +12,21 @@ it.each([
   [380, 'baking_soda', 'L', '380 g'],
   [14.2, 'dry_acid', 'gal', '2 tsp'],
   [0.5, 'cal_hypo', 'gal', 'No dose needed'],
-])('leads %d mL or g of %s, in %s, with "%s"', (amountBase, chemical, volumeUnit, expectedText) => {
-  expect(formatPrimaryAmount(convertToDisplayUnits(chemical, amountBase), volumeUnit)).toBe(
-    expectedText,
-  );
-});
+])(
+  'formats the primary amount for %d mL or g of %s, in %s, as "%s"',
+  (amountBase, chemical, volumeUnit, expectedText) => {
+    expect(formatPrimaryAmount(convertToDisplayUnits(chemical, amountBase), volumeUnit)).toBe(
+      expectedText,
+    );
+  },
+);
 
 it.each([
   [30, 'gal', '6 tsp · 2 tbsp · 0.13 cup · 30 g'],
   [30, 'L', '6 tsp · 2 tbsp · 0.13 cup'],
   [0.7, 'gal', '¼ tsp · <0.1 tbsp · <0.01 cup · 0.7 g'],
   [0.5, 'gal', 'Too little for a spoon.\nWith a scale, weigh 0.5 g.'],
-])('details %d g, in %s, as "%s"', (grams, volumeUnit, expectedText) => {
+])('formats the secondary amount for %d g, in %s, as "%s"', (grams, volumeUnit, expectedText) => {
   expect(formatSecondaryAmount(convertToDisplayUnits('cal_hypo', grams), volumeUnit)).toBe(
     expectedText,
   );

@@ -1,5 +1,4 @@
 import { buildTest } from '../../test/builders';
-import { GATE_REASONS } from '../chemistry/dose';
 import {
   formatDoseLimit,
   formatDoseOutcome,
@@ -39,10 +38,18 @@ it('names no limit for a dose under it', () => {
   expect(formatDoseLimit(buildDose({ ph: 8 }), 'gal')).toBeNull();
 });
 
-it.each(GATE_REASONS)('gives a reason and no amount for a dose gated by %s', (reason) => {
+it.each([
+  ['ph_too_low_for_sanitizer', 'Raise pH first'],
+  ['ph_too_low_for_acid', 'pH is too low for acid'],
+  ['alkalinity_critically_low', 'Alkalinity is too low for acid'],
+  ['alkalinity_out_of_target', 'Balance alkalinity first'],
+  ['sanitizer_too_high', 'Sanitizer over 10 ppm makes pH read too high. Let it fall first'],
+  ['readings_inconsistent', "These readings don't fit together"],
+  ['retest_required', 'Re-test first: what you added has moved this reading'],
+])('gives a reason and no amount for a dose gated by %s', (reason, expectedDetail) => {
   const dose = { ...buildDose({ ph: 8 }), status: 'blocked', reason };
 
-  expect(formatDoseOutcome(dose, 'gal').detail).not.toMatch(/fl oz|mL|→/);
+  expect(formatDoseOutcome(dose, 'gal').detail).toBe(expectedDetail);
 });
 
 it('says that the reading is close enough when a liquid rounds to 0 mL', () => {

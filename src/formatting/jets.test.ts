@@ -6,13 +6,13 @@ function buildStalledTest(cause) {
   return buildTest({ advice: [{ kind: 'stalled', cause }] });
 }
 
-it('says to mix on low speed when the jets draw in air', () => {
+it('says to mix on low speed after an unintended_aeration stall', () => {
   expect(formatJetsInstruction(buildStalledTest('unintended_aeration')).title).toBe(
     'Jets on low, air off, cover open',
   );
 });
 
-it('extends aeration to several hours when the air is weak', () => {
+it('extends aeration to several hours after a weak_aeration stall', () => {
   expect(formatAerationDuration(buildStalledTest('weak_aeration'))).toBe('several hours');
 });
 

@@ -1,5 +1,5 @@
 import { isDoseApplied } from '../storage/appliedAmount';
-import type { HistoryRecord } from '../storage/schemas/records';
+import { isFreshFill, type HistoryRecord } from '../storage/schemas/records';
 import { formatAppliedAmount } from './doses';
 import { CHEMICAL_NAMES } from './chemicals';
 import { formatCount, formatPercent } from './numbers';
@@ -20,7 +20,7 @@ export function formatRecordKind(record: HistoryRecord, retestNumber: number = 0
     case 'addition':
       return 'Addition';
     case 'water_change':
-      return record.replacedFraction === 1 ? 'Fresh fill' : 'Partial change';
+      return isFreshFill(record) ? 'Fresh fill' : 'Partial change';
   }
 }
 

@@ -1,10 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import type { ReminderId } from '../storage/schemas/preferences';
 import { formatDate } from './dates';
 import type { Message } from './text';
-
-export const REMINDER_IDS = ['test', 'filter', 'drain'] as const;
-export type ReminderId = (typeof REMINDER_IDS)[number];
 
 export const REMINDER_MESSAGES: Record<ReminderId, Message> = {
   test: { title: 'Test the water', body: 'A few drops now keep your spa safe and clear.' },

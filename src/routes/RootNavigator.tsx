@@ -31,7 +31,7 @@ import { VaultNavigator } from './VaultNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** On iOS only the edge swipes back, because a wet thumb slides and History rows swipe too. */
+/** The iOS back gesture is limited to the edge, to avoid accidental and History row swipes. */
 const SCREEN_OPTIONS = { headerShown: false, title: 'Dropwise', fullScreenGestureEnabled: false };
 
 const NAVIGATION_THEME = {

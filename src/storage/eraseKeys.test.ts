@@ -5,7 +5,7 @@ import {
   changeEveryField,
   openAfterEachWrite,
   openItems,
-  openSeeded,
+  openSeededRepository,
   reloadData,
 } from '../../test/storageHelpers';
 
@@ -26,7 +26,7 @@ it('removes every key, including locked, unknown and recovery keys', async () =>
 });
 
 it('runs after a slow save that was queued earlier', async () => {
-  const { storage, repository, data, saveChanges } = await openSeeded();
+  const { storage, repository, data, saveChanges } = await openSeededRepository();
   storage.delayWrites(1);
 
   await Promise.all([saveChanges(changeEveryField(data)), repository.eraseData()]);
@@ -35,7 +35,7 @@ it('runs after a slow save that was queued earlier', async () => {
 });
 
 it('stores the same data again after an erase', async () => {
-  const { storage, repository, data } = await openSeeded(buildDataForEveryKey());
+  const { storage, repository, data } = await openSeededRepository(buildDataForEveryKey());
   await repository.eraseData();
 
   await repository.saveData(data);
@@ -44,7 +44,7 @@ it('stores the same data again after an erase', async () => {
 });
 
 it('opens with whole records, and with settings until the end, after a stop at any removal', async () => {
-  const { storage, repository } = await openSeeded(buildDataForEveryKey());
+  const { storage, repository } = await openSeededRepository(buildDataForEveryKey());
 
   await repository.eraseData();
 
@@ -71,7 +71,7 @@ it('never exposes superseded settings', async () => {
 it.each(['timer:0', 'sessions:0', 'doses:0', 'settings:0'])(
   'restores the removed keys at the next save when the removal of %s fails',
   async (failingKey) => {
-    const { storage, repository, data } = await openSeeded(buildDataForEveryKey());
+    const { storage, repository, data } = await openSeededRepository(buildDataForEveryKey());
     storage.failWrites((key) => key === failingKey);
     await expect(repository.eraseData()).rejects.toThrow(failingKey);
     storage.failWrites(false);

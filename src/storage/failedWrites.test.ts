@@ -7,7 +7,7 @@ import {
   listRecordIds,
   listWrittenKeys,
   openItems,
-  openSeeded,
+  openSeededRepository,
   reloadData,
 } from '../../test/storageHelpers';
 
@@ -60,7 +60,7 @@ it.each([
   ['cleared', null],
   ['replaced', buildDraft({ id: 'next' })],
 ])('keeps the stored draft from being %s while its record is unsaved', async (_, draft) => {
-  const opened = await openSeeded({ draft: buildDraft({ id: 'test' }) });
+  const opened = await openSeededRepository({ draft: buildDraft({ id: 'test' }) });
 
   await saveWithFailingKey(opened, 'sessions:0', { draft, records: [buildDosedTest('test')] });
 
@@ -68,7 +68,7 @@ it.each([
 });
 
 it('does not store a re-test draft while its parent is unsaved', async () => {
-  const opened = await openSeeded();
+  const opened = await openSeededRepository();
   const draft = buildDraft({ parentSessionId: 'test' });
 
   await saveWithFailingKey(opened, 'sessions:0', { draft, records: [buildDosedTest('test')] });
@@ -77,7 +77,7 @@ it('does not store a re-test draft while its parent is unsaved', async () => {
 });
 
 it('stores a new test, its timer and the settings while an older partition fails', async () => {
-  const opened = await openSeeded({ records: buildPastRecords(50) });
+  const opened = await openSeededRepository({ records: buildPastRecords(50) });
 
   await saveWithFailingKey(opened, 'sessions:0', {
     settings: buildSettings({ volume: 500 }),
@@ -91,7 +91,7 @@ it('stores a new test, its timer and the settings while an older partition fails
 });
 
 it('keeps the stored doses, and accumulates no others, over repeated failed corrections', async () => {
-  const opened = await openSeeded({ records: [buildDosedTest('test')] });
+  const opened = await openSeededRepository({ records: [buildDosedTest('test')] });
 
   for (const sanitizer of [3, 4, 5]) {
     const records = [buildDosedTest('test', { values: { sanitizer } })];
@@ -103,7 +103,7 @@ it('keeps the stored doses, and accumulates no others, over repeated failed corr
 });
 
 it('reverts a stored dose when its half-written change is reverted', async () => {
-  const opened = await openSeeded({ records: [buildDosedTest('test')] });
+  const opened = await openSeededRepository({ records: [buildDosedTest('test')] });
   const { records } = opened.data;
   await saveWithFailingKey(opened, 'sessions:0', { records: [applyAllDoses(records[0])] });
 

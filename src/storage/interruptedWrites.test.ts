@@ -7,7 +7,7 @@ import {
   listRecordIds,
   openAfterEachWrite,
   openItems,
-  openSeeded,
+  openSeededRepository,
   reloadData,
 } from '../../test/storageHelpers';
 
@@ -22,7 +22,7 @@ const countDoses = ({ records }) => records.map(({ doses }) => doses.length);
 const summarizeDoseAndTimer = ({ records, timer }) => [records[0].doses[0].status, timer !== null];
 
 function openWithRunningTimer() {
-  return openSeeded({
+  return openSeededRepository({
     records: [applyAllDoses(buildDosedTest('test'))],
     timer: buildTimer('test'),
   });
@@ -30,7 +30,9 @@ function openWithRunningTimer() {
 
 describe('finishing a test', () => {
   async function finishTest() {
-    const { storage, saveChanges } = await openSeeded({ draft: buildDraft({ id: 'test' }) });
+    const { storage, saveChanges } = await openSeededRepository({
+      draft: buildDraft({ id: 'test' }),
+    });
     await saveChanges({ draft: null, records: [buildDosedTest('test')] });
     return storage;
   }
@@ -74,7 +76,9 @@ describe('finishing a test', () => {
 
 describe('the timer', () => {
   it('is stored after the applied dose', async () => {
-    const { storage, data, saveChanges } = await openSeeded({ records: [buildDosedTest('test')] });
+    const { storage, data, saveChanges } = await openSeededRepository({
+      records: [buildDosedTest('test')],
+    });
 
     await saveChanges({ records: [applyAllDoses(data.records[0])], timer: buildTimer('test') });
 
@@ -102,7 +106,7 @@ describe('the timer', () => {
   });
 
   it('is dropped on load when its record is absent', async () => {
-    const { data } = await openSeeded({ timer: buildTimer('absent') });
+    const { data } = await openSeededRepository({ timer: buildTimer('absent') });
 
     expect(data.timer).toBeNull();
   });
@@ -118,7 +122,9 @@ describe('deleting a record', () => {
   });
 
   it('removes the leftover doses at the next launch', async () => {
-    const { storage, saveChanges } = await openSeeded({ records: [buildDosedTest('test')] });
+    const { storage, saveChanges } = await openSeededRepository({
+      records: [buildDosedTest('test')],
+    });
     await saveChanges({ records: [] });
 
     const nextLaunch = await openItems(storage.getItemsAfter(1));
@@ -129,7 +135,7 @@ describe('deleting a record', () => {
 
 describe('correcting readings', () => {
   it('opens each version of the readings with its own doses', async () => {
-    const { storage, data, saveChanges } = await openSeeded({
+    const { storage, data, saveChanges } = await openSeededRepository({
       records: [buildTest({ id: 'test', values: { sanitizer: 2, calcium: 10 } })],
     });
     const correctedTest = buildTest({ id: 'test', values: { ph: 8 } });
@@ -160,7 +166,9 @@ describe('correcting readings', () => {
 
 describe('adding records in bulk', () => {
   it('opens with the existing record and whole partitions of the added ones', async () => {
-    const { storage, data, saveChanges } = await openSeeded({ records: [buildDosedTest('test')] });
+    const { storage, data, saveChanges } = await openSeededRepository({
+      records: [buildDosedTest('test')],
+    });
     const addedRecords = Array.from({ length: 110 }, (_, index) =>
       buildDosedTest(`added-${index}`, { createdAt: buildTimestamp(-1 - index) }),
     );

@@ -19,7 +19,7 @@ import {
   listRecordIds,
   listWrittenKeys,
   openItems,
-  openSeeded,
+  openSeededRepository,
   reloadData,
 } from '../../test/storageHelpers';
 import { DEFAULT_PREFERENCES } from './schemas/preferences';
@@ -47,20 +47,22 @@ describe('loading', () => {
       timer: buildTimer('test'),
     });
 
-    const { data, problems } = await openSeeded(expectedData);
+    const { data, problems } = await openSeededRepository(expectedData);
 
     expect(data).toStrictEqual(expectedData);
     expect(problems).toEqual([]);
   });
 
   it('writes nothing when storage is intact', async () => {
-    const { storage } = await openSeeded({ records: [buildDosedTest('test')] });
+    const { storage } = await openSeededRepository({ records: [buildDosedTest('test')] });
 
     expect(storage.writes).toEqual([]);
   });
 
   it('orders a record with an old date by its date', async () => {
-    const { storage, data, saveChanges } = await openSeeded({ records: [buildDosedTest('new')] });
+    const { storage, data, saveChanges } = await openSeededRepository({
+      records: [buildDosedTest('new')],
+    });
 
     await saveChanges({ records: [...data.records, ...buildPastRecords(1, 'old-')] });
 
@@ -68,7 +70,7 @@ describe('loading', () => {
   });
 
   it('orders equal timestamps by last added first, across partitions', async () => {
-    const { storage, saveChanges } = await openSeeded();
+    const { storage, saveChanges } = await openSeededRepository();
     const records = Array.from({ length: 52 }, () => buildImportedRecord());
 
     await saveChanges({ records: records.slice(3) });
@@ -80,7 +82,7 @@ describe('loading', () => {
 
 describe('write volume', () => {
   it('writes only the draft, in under 2 KB, for a drop tap', async () => {
-    const { storage, saveChanges } = await openSeeded({ records: buildPastRecords(500) });
+    const { storage, saveChanges } = await openSeededRepository({ records: buildPastRecords(500) });
 
     await saveChanges({ draft: buildDraft() });
 
@@ -89,7 +91,7 @@ describe('write volume', () => {
   });
 
   it('does not read the records for a drop tap', async () => {
-    const { saveChanges } = await openSeeded();
+    const { saveChanges } = await openSeededRepository();
     const getProperty = jest.fn(Reflect.get);
     await saveChanges({ records: new Proxy(buildPastRecords(3), { get: getProperty }) });
     getProperty.mockClear();
@@ -100,7 +102,9 @@ describe('write volume', () => {
   });
 
   it('writes nothing for a correction draft', async () => {
-    const { storage, saveChanges } = await openSeeded({ records: [buildDosedTest('test')] });
+    const { storage, saveChanges } = await openSeededRepository({
+      records: [buildDosedTest('test')],
+    });
 
     await saveChanges({ draft: buildDraft({ id: 'test', isCorrection: true }) });
 
@@ -108,7 +112,9 @@ describe('write volume', () => {
   });
 
   it('writes only the last partition for a new test', async () => {
-    const { storage, data, saveChanges } = await openSeeded({ records: buildPastRecords(120) });
+    const { storage, data, saveChanges } = await openSeededRepository({
+      records: buildPastRecords(120),
+    });
 
     await saveChanges({ records: [buildDosedTest('test'), ...data.records] });
 
@@ -117,7 +123,7 @@ describe('write volume', () => {
 
   it('writes only one sessions key for a note', async () => {
     const records = [buildDosedTest('test'), ...buildPastRecords(60)];
-    const { storage, data, saveChanges } = await openSeeded({ records });
+    const { storage, data, saveChanges } = await openSeededRepository({ records });
     const [test, ...olderRecords] = data.records;
 
     await saveChanges({ records: [{ ...test, note: 'Cloudy' }, ...olderRecords] });
@@ -126,7 +132,9 @@ describe('write volume', () => {
   });
 
   it('leaves later partitions alone when the oldest record is deleted', async () => {
-    const { storage, data, saveChanges } = await openSeeded({ records: buildPastRecords(120) });
+    const { storage, data, saveChanges } = await openSeededRepository({
+      records: buildPastRecords(120),
+    });
 
     await saveChanges({ records: data.records.slice(0, -1) });
 
@@ -154,7 +162,9 @@ describe('write volume', () => {
         }));
         return { ...test, doses };
       });
-    const { storage, saveChanges } = await openSeeded({ records: buildLargestRecords(1) });
+    const { storage, saveChanges } = await openSeededRepository({
+      records: buildLargestRecords(1),
+    });
 
     await saveChanges({ records: buildLargestRecords(2) });
 
@@ -166,7 +176,7 @@ describe('write volume', () => {
 describe('adding 10,000 records with old dates', () => {
   async function openAndBuildRecords() {
     const existingRecords = Array.from({ length: 120 }, () => buildImportedRecord());
-    const opened = await openSeeded({ records: existingRecords });
+    const opened = await openSeededRepository({ records: existingRecords });
     return { ...opened, records: [...opened.data.records, ...buildPastRecords(10_000)] };
   }
 
@@ -194,7 +204,7 @@ describe('adding 10,000 records with old dates', () => {
 
 describe('slow writes', () => {
   it('stores the last value when an earlier write is slower', async () => {
-    const { storage, saveChanges } = await openSeeded();
+    const { storage, saveChanges } = await openSeededRepository();
     storage.delayWrites(20);
     const slowSave = saveChanges({ settings: buildSettings({ volume: 300 }) });
     await new Promise(setImmediate);
@@ -206,7 +216,7 @@ describe('slow writes', () => {
   });
 
   it('merges the taps made during a write into one write', async () => {
-    const { storage, saveChanges } = await openSeeded();
+    const { storage, saveChanges } = await openSeededRepository();
     const saveDropCount = (sanitizer) =>
       saveChanges({ draft: buildDraft({ values: { sanitizer } }) });
     storage.delayWrites(20);

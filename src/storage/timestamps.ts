@@ -1,3 +1,5 @@
+import type { HistoryRecord } from './schemas/records';
+
 /** Returns the stored form of an instant: ISO 8601 in UTC, with milliseconds. */
 export function createTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
@@ -14,4 +16,13 @@ export function compareNewestFirst(
 ): number {
   if (first.createdAt === second.createdAt) return 0;
   return first.createdAt > second.createdAt ? -1 : 1;
+}
+
+export function listTimestamps(record: HistoryRecord): string[] {
+  return [
+    record.createdAt,
+    record.updatedAt,
+    record.type === 'imported' ? null : record.aerationStartedAt,
+    ...record.doses.map((dose) => dose.appliedAt),
+  ].filter((timestamp) => timestamp !== null);
 }

@@ -26,9 +26,19 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+/** Limits on the system text size, for text whose container cannot grow with it. */
+export const maxFontScales = {
+  /** A large number. */
+  numeral: 1.1,
+  /** Text in a tile, a dial or the counter. */
+  tile: 1.2,
+  /** Text in a button, a badge or a bar that does not scroll. */
+  control: 1.4,
+} as const;
+
 /** Display sizes are large already, so the system text size scales them less than body text. */
 export function getMaxFontScale(variant: TextVariant): number {
   const { fontSize } = textStyles[variant];
-  if (fontSize >= textStyles.figure.fontSize) return 1.1;
+  if (fontSize >= textStyles.figure.fontSize) return maxFontScales.numeral;
   return fontSize >= textStyles.subtitle.fontSize ? 1.5 : 2;
 }

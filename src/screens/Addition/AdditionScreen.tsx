@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { CHEMICALS, isLiquid, type Chemical } from '../../chemistry/rateTable';
-import { AmountStepper, getDefaultAmountBase } from '../../components/AmountStepper';
+import { AmountStepper } from '../../components/AmountStepper';
 import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/FormSheet';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { CHEMICAL_NAMES } from '../../formatting/chemicals';
+import { getDefaultAmountBase } from '../../formatting/entryUnits';
 import type { ScreenProps } from '../../routes/types';
 import { recordAddition } from '../../store/care/careThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

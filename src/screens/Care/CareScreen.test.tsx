@@ -192,17 +192,36 @@ describe('a water change', () => {
   });
 });
 
-it('logs an addition, which expires the verdict and closes the open plan', async () => {
-  await openCare([buildTest({ values: { calcium: 10 } })]);
+describe('an addition', () => {
+  async function logAcid() {
+    await openCare([buildTest({ values: { calcium: 10 } })]);
+    await pressButtons(/^Log an addition/, /^Muriatic acid/);
+    await stepValue('amount', 5);
+    await pressButtons('Log it');
+  }
 
-  await pressButtons(/^Log an addition/, /^Muriatic acid/);
-  await stepValue('amount', 5);
-  await pressButtons('Log it');
-  expectTexts('Muriatic acid · 1.5 fl oz');
+  it('is recorded with its amount', async () => {
+    await logAcid();
 
-  await pressButtons('Back', 'Back');
-  expectTexts('Test before you soak');
-  expectNoText('Open dose plan');
+    expectTexts('Muriatic acid · 1.5 fl oz');
+  });
+
+  it('expires the verdict', async () => {
+    await logAcid();
+
+    await pressButtons('Back', 'Back');
+
+    expectTexts('Test before you soak');
+  });
+
+  it('locks the open plan', async () => {
+    await logAcid();
+
+    await pressButtons('Back', 'Back');
+
+    expectTexts('Start Test');
+    expectNoText('Open dose plan');
+  });
 });
 
 it('records borates on the water', async () => {

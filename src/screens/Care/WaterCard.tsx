@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_WATER_AGE_DAYS } from '../../chemistry/waterLife';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, cardStyles } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Waves } from '../../components/Waves';
 import { formatMonthDay } from '../../formatting/dates';
@@ -23,7 +23,7 @@ export function WaterCard(): ReactElement {
   const { reason, schedule, batherCount, maxBatherCount } = useDrainStatus();
 
   return (
-    <Card style={styles.card}>
+    <Card style={cardStyles.expanded}>
       <Waves height="58%" />
       <View style={styles.status}>
         <AppText variant="caption">
@@ -58,6 +58,5 @@ export function WaterCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
   status: { gap: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardCaption } from '../../components/CardCaption';
 import { NumberedList } from '../../components/NumberedList';
 import { Waves } from '../../components/Waves';
 
@@ -17,9 +17,7 @@ export function CycleGuide(): ReactElement {
   return (
     <Card style={styles.card}>
       <Waves height={WAVE_HEIGHT} />
-      <AppText variant="captionStrong" color="textSecondary">
-        Half at a time, to avoid overshooting
-      </AppText>
+      <CardCaption>Half at a time, to avoid overshooting</CardCaption>
       <NumberedList items={STEPS} />
     </Card>
   );

@@ -62,7 +62,7 @@ describe('a card', () => {
     );
   });
 
-  it('leads with grams and mL when liters are chosen', async () => {
+  it('gives the primary amount in grams and mL when liters are chosen', async () => {
     await openPlan(UNBALANCED, { volumeUnit: 'L' });
 
     expectTexts('32 g', '25 mL · 0.9 fl oz');
@@ -84,7 +84,7 @@ describe('a card', () => {
     expectTexts('No dose needed', /weigh 0\.4 g/);
   });
 
-  it('is recorded as added by its timer button', async () => {
+  it('is recorded as applied by its timer button', async () => {
     await openPlan(LOW_SANITIZER);
 
     await applyActiveDose();
@@ -105,7 +105,7 @@ describe('a card', () => {
     expect(notifications.timerNotification).toBeNull();
   });
 
-  it('takes the amount that was really added', async () => {
+  it('takes the amount that was really applied', async () => {
     await openPlan(LOW_SANITIZER);
     await applyActiveDose();
 
@@ -128,7 +128,7 @@ describe('a card', () => {
   });
 });
 
-describe('the wait between products', () => {
+describe('the dose interval', () => {
   it('is shown on the second card before the first is applied', async () => {
     await openPlan(LOW_SANITIZER_HIGH_PH);
 
@@ -201,7 +201,7 @@ describe('the required baking soda', () => {
 });
 
 describe('high alkalinity at a low pH', () => {
-  it('blocks acid and runs the jets with air', async () => {
+  it('blocks acid and starts the aeration', async () => {
     await openPlan(HIGH_ALKALINITY_LOW_PH);
     expectTexts('pH is too low for acid', 'Raise pH with air');
 
@@ -263,7 +263,7 @@ describe('"Done, re-test" with open cards', () => {
     return (await reloadData(storage)).records[0].doses.map(({ status }) => status);
   }
 
-  it('records which of them were added', async () => {
+  it('records which of them were applied', async () => {
     const { storage } = await openPlan(LOW_SANITIZER_HIGH_PH);
 
     await pressButtons('Done, re-test');

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { isTreatmentFinished } from '../../chemistry/planDoses';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -8,7 +7,12 @@ import type { ScreenProps } from '../../routes/types';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { selectPlanRecord } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
-import { getDoseQueue, isAerationPending } from '../../store/plan/doseQueue';
+import {
+  getDoseQueue,
+  isAerationPending,
+  isPlanFinished,
+  needsFullTest,
+} from '../../store/plan/doseQueue';
 import { usePlanLock } from '../../store/plan/usePlanLock';
 import { useActiveTimer } from '../../store/timer/useActiveTimer';
 import { AdviceList, isUrgentAdvice } from '../shared/AdviceList';
@@ -31,8 +35,8 @@ function DosePlan({ record }: { record: PlanRecord }): ReactElement {
   const timer = useActiveTimer();
 
   const { advice, settingsSnapshot: settings } = record;
-  const isFinished = isTreatmentFinished(record) && !record.hasMissingDoses;
-  const needsFollowUp = !isFinished || advice.some(({ kind }) => kind === 'ph_needs_full_test');
+  const isFinished = isPlanFinished(record);
+  const needsFollowUp = !isFinished || needsFullTest(record);
   const hasPendingDose = lock === null && getDoseQueue(record).length > 0;
   const hasPendingStep = hasPendingDose || (lock === null && isAerationPending(record));
   const isTimerRunning = timer !== null && !timer.hasEnded;

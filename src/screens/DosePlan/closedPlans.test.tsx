@@ -22,16 +22,25 @@ import { LOW_SANITIZER } from '../../../test/scenarios';
 const OLD_SETUP_MESSAGE = 'Its amounts were for your old setup. Test again for new ones.';
 
 describe('after a change in Setup', () => {
-  it('withdraws the amount of an open plan, and a re-test gives the new one', async () => {
+  async function changeStrengthAndOpenPlan() {
     await renderApp({ records: [buildTest({ values: LOW_SANITIZER })] });
     await pressButtons('Setup');
     await chooseOption('10%');
-
     await pressButtons('Save', /Dose plan closed/);
+  }
+
+  it('withdraws the amount of an open plan', async () => {
+    await changeStrengthAndOpenPlan();
+
     expectTexts(OLD_SETUP_MESSAGE);
     expectNoText(/fl oz/);
+  });
+
+  it('gives the new amount after a re-test', async () => {
+    await changeStrengthAndOpenPlan();
 
     await pressButtons('Done, re-test', 'None of these', ...Array(6).fill('Next'), 'See dose plan');
+
     expectTexts(/1\.1 fl oz · 32 mL/);
   });
 
@@ -70,7 +79,7 @@ async function openQuickCheckPlan() {
   await pressButtons('See dose plan');
 }
 
-it('keeps the wait between products after the dosed record is deleted', async () => {
+it('keeps the dose interval after the dosed record is deleted', async () => {
   await renderApp({ records: [applyAllDoses(buildTest({ values: { ph: 8 } }))] });
   await pressButtons('Vault', /^Today/, 'Delete', 'Delete test', 'Back');
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { MessageCard } from '../../components/MessageCard';
-import { NumberedList } from '../../components/NumberedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { StepsCard } from '../../components/StepsCard';
 import type { ScreenProps } from '../../routes/types';
 import { selectPlanRecord } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -47,9 +46,7 @@ export function FreshFillScreen({
         title="A fresh start"
         body="Age, bathers, cyanuric acid and borates are back to zero."
       />
-      <Card>
-        <NumberedList items={steps} />
-      </Card>
+      <StepsCard steps={steps} />
     </Screen>
   );
 }

@@ -58,6 +58,7 @@ it('takes the verdict from a newer quick check, and dates the older index', asyn
 it('gives no verdict from imported readings', async () => {
   await renderApp({ records: [buildImportedRecord()] });
 
+  expectTexts('Your log is in the Vault');
   expectNoText('Ready to soak');
 });
 
@@ -72,7 +73,7 @@ it('expires the verdict and the open plan on a return the next day', async () =>
   expectNoText('Open dose plan');
 });
 
-it('expires the verdict once a dose is added', async () => {
+it('expires the verdict once a dose is applied', async () => {
   await renderApp({ records: [buildTest({ values: { calcium: 10 } })] });
 
   await pressButtons(/^Open dose plan/, 'Start jets timer', 'Home');

@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import type { ScreenProps } from '../../routes/types';
 import { colors } from '../../theme/colors';
 import { radii, spacing, targetSizes, useIsCompact } from '../../theme/layout';
+import { maxFontScales } from '../../theme/typography';
 import { DichlorNotice } from '../shared/DichlorNotice';
 import { FutureDateNotice } from '../shared/FutureDateNotice';
 import { useTestLauncher } from '../shared/useTestLauncher';
@@ -56,7 +57,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             <Icon name={icon} color="accent" size={22} />
             <AppText
               variant={isCompact ? 'captionStrong' : 'bodyStrong'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxFontScales.control}
             >
               {name}
             </AppText>

@@ -12,7 +12,7 @@ import {
   SANITIZER_NAMES,
 } from '../../formatting/readings';
 import { useRootNavigation } from '../../routes/navigation';
-import type { HistoryRecord } from '../../storage/schemas/records';
+import { isFreshFill, type HistoryRecord } from '../../storage/schemas/records';
 import { selectRecords } from '../../store/history/historySelectors';
 import {
   getReadingPoint,
@@ -21,12 +21,19 @@ import {
 } from '../../store/history/readingPoint';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
-import { isFreshFill } from '../../store/water/waterState';
 import { radii, spacing } from '../../theme/layout';
+import { maxFontScales } from '../../theme/typography';
 import { Sparkline } from './Sparkline';
 
 const TILE_STEPS = ['sanitizer', 'alkalinity', 'ph'] as const;
 const SPARKLINE_POINT_COUNT = 7;
+
+/** A reading that wrapped in its narrow tile could be misread, so large text shrinks to fit. */
+const SINGLE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: maxFontScales.tile,
+};
 
 /** Returns the most recent readings of `step` since the last fresh fill, newest first. */
 function collectRecentPoints(
@@ -64,13 +71,15 @@ export function ReadingTiles(): ReactElement | null {
         onPress={() => navigation.navigate('Vault', { screen: 'Trends' })}
         style={[cardStyles.card, styles.tile]}
       >
-        <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+        <AppText variant="caption" {...SINGLE_LINE}>
           {name}
         </AppText>
         <Row isSpread gap="xs" style={styles.valueRow}>
-          <AppText variant="subtitle">{valueText}</AppText>
+          <AppText variant="subtitle" {...SINGLE_LINE}>
+            {valueText}
+          </AppText>
           {latest.level !== 'ok' && (
-            <AppText variant="captionStrong" color={latest.level}>
+            <AppText variant="captionStrong" color={latest.level} {...SINGLE_LINE}>
               {LEVEL_LABELS[latest.level]}
             </AppText>
           )}

@@ -66,7 +66,7 @@ function VerdictCard({ measurement }: { measurement: MeasurementRecord }): React
     <Touchable
       accessibilityHint="Opens the results"
       onPress={() => navigation.navigate('Results', { recordId: measurement.id })}
-      style={[cardStyles.card, styles.card]}
+      style={[cardStyles.card, cardStyles.expanded]}
     >
       <Waves color={verdict.kind === 'safe' ? 'ok' : 'accent'} height="52%" />
       <View style={styles.verdict}>
@@ -98,6 +98,5 @@ function VerdictCard({ measurement }: { measurement: MeasurementRecord }): React
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
   verdict: { gap: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardCaption } from '../../components/CardCaption';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { CHEMICAL_NAMES } from '../../formatting/chemicals';
@@ -12,9 +13,7 @@ export function AppliedDosesCard({ record }: { record: PlanRecord }): ReactEleme
   const appliedDoses = record.doses.filter(isDoseApplied);
   return (
     <Card>
-      <AppText variant="captionStrong" color="textSecondary">
-        Added this round
-      </AppText>
+      <CardCaption>Added this round</CardCaption>
       {appliedDoses.length === 0 && <AppText>No chemicals, only air.</AppText>}
       {appliedDoses.map((dose) => (
         <Row key={dose.id} isSpread accessible>

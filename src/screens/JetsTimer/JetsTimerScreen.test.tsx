@@ -39,16 +39,23 @@ it('says what comes next and when, and leads to its card', async () => {
   expect(getCard('Muriatic acid').getByText('Add now (50%)')).toBeOnTheScreen();
 });
 
-it('announces its end, and then re-tests without a question', async () => {
+it('announces its end', async () => {
   await startTimer();
 
   await advanceTime(45 * MINUTE_MS);
+
   expectTexts('0:00', 'Ended at 5:50 PM');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Jets timer finished. Time to re-test your water.',
   );
+});
+
+it('starts the re-test without a question once it has ended', async () => {
+  await startTimer();
+  await advanceTime(45 * MINUTE_MS);
 
   await pressButtons('Done, re-test');
+
   expectTexts('Re-test · Step 1 of 6');
 });
 

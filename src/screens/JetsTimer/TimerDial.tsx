@@ -8,6 +8,7 @@ import { formatCount } from '../../formatting/numbers';
 import { useClockSelector } from '../../services/clockHooks';
 import { colors } from '../../theme/colors';
 import { radii, spacing, useContentWidth, useIsCompact } from '../../theme/layout';
+import { maxFontScales } from '../../theme/typography';
 
 const RING_WIDTH = 12;
 const WINDOW_HEIGHT_FRACTION = 0.36;
@@ -60,7 +61,7 @@ export function TimerDial({ endsAtMs, endLabel, children }: Props): ReactElement
         <AppText
           variant={isCompact ? 'caption' : 'body'}
           color="textSecondary"
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={maxFontScales.numeral}
         >
           {caption}
         </AppText>

@@ -17,7 +17,7 @@ const CYCLE_DURATION_MS = 6000;
 const WAVELENGTH = 240;
 const WAVE_WIDTH = 3 * WAVELENGTH;
 const WAVE_PATH = 'M0 10q60-20 120 0t120 0t120 0t120 0t120 0t120 0V100H0z';
-const BUBBLE_RISE = 220;
+const BUBBLE_RISE_PT = 220;
 
 const BUBBLES = [
   { left: '22%', size: 7, phase: 0.7 },
@@ -56,12 +56,12 @@ function Bubble({
 }: AnimatedProps & (typeof BUBBLES)[number]): ReactElement {
   const riseStyle = useAnimatedStyle(() => {
     const rise = (progress.get() + phase) % 1;
-    return { opacity: 0.5 * (1 - rise), transform: [{ translateY: -rise * BUBBLE_RISE }] };
+    return { opacity: 0.5 * (1 - rise), transform: [{ translateY: -rise * BUBBLE_RISE_PT }] };
   });
   return <Animated.View style={[styles.bubble, { left, width: size, height: size }, riseStyle]} />;
 }
 
-/** The water inside the dial. It bubbles only when the air should be on. */
+/** The water inside the dial. */
 export function TimerWater({
   isMoving,
   hasBubbles,

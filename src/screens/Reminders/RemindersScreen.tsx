@@ -8,11 +8,12 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Stepper } from '../../components/Stepper';
-import { formatReminderTime, REMINDER_MESSAGES, type ReminderId } from '../../formatting/reminders';
+import { formatReminderTime, REMINDER_MESSAGES } from '../../formatting/reminders';
 import type { ScreenProps } from '../../routes/types';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import { useServices } from '../../services/ServicesContext';
 import type { ReminderSettings } from '../../storage/schemas/preferences';
+import type { ReminderId } from '../../storage/schemas/preferences';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { remindersChanged } from '../../store/preferencesSlice';
 import {

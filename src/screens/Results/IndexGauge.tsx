@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { clampToRange } from '../../chemistry/numbers';
+import { BALANCED_LSI, SLIGHTLY_UNBALANCED_LSI } from '../../chemistry/saturationIndex';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
@@ -29,11 +30,11 @@ const SEGMENT_GAP_DEGREES = 4.5;
 const SWEEP_DURATION_MS = 700;
 
 const SEGMENTS = [
-  { band: 'corrosive', startLsi: -MAX_LSI, endLsi: -0.3 },
-  { band: 'slightly_corrosive', startLsi: -0.3, endLsi: -0.1 },
-  { band: 'balanced', startLsi: -0.1, endLsi: 0.1 },
-  { band: 'slightly_scaling', startLsi: 0.1, endLsi: 0.3 },
-  { band: 'scaling', startLsi: 0.3, endLsi: MAX_LSI },
+  { band: 'corrosive', startLsi: -MAX_LSI, endLsi: SLIGHTLY_UNBALANCED_LSI.min },
+  { band: 'slightly_corrosive', startLsi: SLIGHTLY_UNBALANCED_LSI.min, endLsi: BALANCED_LSI.min },
+  { band: 'balanced', startLsi: BALANCED_LSI.min, endLsi: BALANCED_LSI.max },
+  { band: 'slightly_scaling', startLsi: BALANCED_LSI.max, endLsi: SLIGHTLY_UNBALANCED_LSI.max },
+  { band: 'scaling', startLsi: SLIGHTLY_UNBALANCED_LSI.max, endLsi: MAX_LSI },
 ] as const;
 
 /** Returns degrees clockwise from the top. The end segments reach ±90 after their gap. */

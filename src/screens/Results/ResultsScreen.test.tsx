@@ -62,7 +62,7 @@ it('warns against soaking although the index is balanced', async () => {
   expectTexts('Balanced', "Don't soak yet", /Chlorine is too low.*hotter than 104 °F/);
 });
 
-it('says which reading to move when water on target scores red', async () => {
+it('says which reading to move when water on target is in the corrosive band', async () => {
   await openResults({ values: { ph: 7.4, alkalinity: 5, calcium: 15 } });
 
   expectTexts('−0.55', /^Keep alkalinity near 80 ppm/);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { isTreatmentFinished } from '../../chemistry/planDoses';
 import { MessageCard } from '../../components/MessageCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -14,6 +13,7 @@ import {
 import { selectRecord, selectTest } from '../../store/history/historySelectors';
 import { useVerdict } from '../../store/history/useVerdict';
 import { useAppSelector } from '../../store/hooks';
+import { isPlanFinished } from '../../store/plan/doseQueue';
 import { usePlanLock } from '../../store/plan/usePlanLock';
 import { AdviceList } from '../shared/AdviceList';
 import { ChangesCard } from '../shared/ChangesCard';
@@ -87,7 +87,5 @@ function IndexExplanation({ test }: { test: TestRecord }): ReactElement | null {
   if (indexAdvice.length > 0) {
     return <AdviceList advice={indexAdvice} settings={test.settingsSnapshot} />;
   }
-  return isTreatmentFinished(test) && !test.hasMissingDoses ? (
-    <Notice icon="drop" title="No doses needed" />
-  ) : null;
+  return isPlanFinished(test) ? <Notice icon="drop" title="No doses needed" /> : null;
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardCaption } from '../../components/CardCaption';
 import { DoseOutcomeHeader } from '../../components/DoseHeader';
 import { Touchable } from '../../components/Touchable';
 import { formatTime } from '../../formatting/dates';
@@ -10,7 +11,7 @@ import type { Dose } from '../../storage/schemas/dose';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { CorrectAmountSheet } from '../shared/CorrectAmountSheet';
 
-/** What became of each dose of `record`. */
+/** The status of each dose of `record`. */
 export function DoseHistory({ record }: { record: PlanRecord }): ReactElement | null {
   const [doseToCorrect, setDoseToCorrect] = useState<Dose | null>(null);
   const { doses, aerationStartedAt, hasMissingDoses } = record;
@@ -19,9 +20,7 @@ export function DoseHistory({ record }: { record: PlanRecord }): ReactElement | 
 
   return (
     <Card>
-      <AppText variant="captionStrong" color="textSecondary">
-        Doses
-      </AppText>
+      <CardCaption>Doses</CardCaption>
       {hasMissingDoses && <AppText>Some doses may not be recorded.</AppText>}
       {aerationStartedAt !== null && (
         <DoseOutcomeHeader

@@ -35,7 +35,7 @@ it("shows the readings against the test's own targets and units", async () => {
   expectNoText('Doses');
 });
 
-it('shows what became of each dose', async () => {
+it('shows the status of each dose', async () => {
   const test = buildTest({ values: { ...UNBALANCED, calcium: 10 } });
   Object.assign(findDose(test, 'baking_soda'), { status: 'applied', appliedAt: test.createdAt });
   Object.assign(findDose(test, 'liquid_chlorine'), { status: 'skipped' });
@@ -45,7 +45,7 @@ it('shows what became of each dose', async () => {
   expectTexts('2 tbsp + ¼ tsp at 5:05 PM', 'Skipped', 'Balance alkalinity first', 'Not added');
 });
 
-it('corrects the amount of an added dose', async () => {
+it('corrects the amount of an applied dose', async () => {
   await openDetail([applyAllDoses(buildTest({ values: LOW_SANITIZER }))]);
 
   await pressButtons(/^Liquid chlorine/);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { Card, cardStyles } from '../../components/Card';
 import { MessageCard } from '../../components/MessageCard';
 import { IndexScore } from '../../components/IndexScore';
 import { Waves } from '../../components/Waves';
@@ -32,7 +32,7 @@ export function SummaryCard({ record }: { record: HistoryRecord }): ReactElement
 
   const { volume, volumeUnit, sanitizer, surface } = record.settingsSnapshot;
   return (
-    <Card style={styles.card}>
+    <Card style={cardStyles.expanded}>
       <Waves height="55%" />
       <View>
         <AppText variant="heading">{dateText}</AppText>
@@ -52,7 +52,3 @@ export function SummaryCard({ record }: { record: HistoryRecord }): ReactElement
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
-});

@@ -113,7 +113,15 @@ describe('switching units', () => {
     expect((await saveAndReload(storage)).volumeUnit).toBe('L');
   });
 
-  it('stores liters as gallons, up to the maximum', async () => {
+  it('stores liters as gallons', async () => {
+    const storage = await openSetup({ volume: 400, volumeUnit: 'L' });
+
+    await stepValue('volume', 1);
+
+    expect((await saveAndReload(storage)).volume).toBeCloseTo(402.64);
+  });
+
+  it('limits liters to the maximum in gallons', async () => {
     const storage = await openSetup({ volume: 1999, volumeUnit: 'L' });
 
     await stepValue('volume', 1);

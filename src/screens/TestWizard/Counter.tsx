@@ -13,10 +13,8 @@ import { countReset } from '../../store/draft/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme/colors';
 import { radii, spacing, useIsCompact } from '../../theme/layout';
+import { maxFontScales } from '../../theme/typography';
 import { selectStepValue, type WizardState } from './wizardState';
-
-/** The counter stays on screen, so its text scales less than the instructions that scroll. */
-const MAX_TEXT_SCALE = 1.2;
 
 /** The value of the current step: the only component that a drop tap re-renders. */
 export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
@@ -57,7 +55,11 @@ export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
         </AppText>
         <View style={valueVariant === 'counter' ? styles.unit : styles.compactUnit}>
           {isPrefilled && (
-            <AppText variant="captionStrong" color="high" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            <AppText
+              variant="captionStrong"
+              color="high"
+              maxFontSizeMultiplier={maxFontScales.tile}
+            >
               Last time
             </AppText>
           )}
@@ -65,7 +67,7 @@ export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
             <AppText
               variant={isCompact ? 'bodyStrong' : 'heading'}
               color="textSecondary"
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.tile}
             >
               {unit}
             </AppText>
@@ -78,7 +80,7 @@ export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
             variant={isCompact ? 'captionStrong' : 'bodyStrong'}
             color="textOnAccent"
             isCentered
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.tile}
           >
             Count from 0
           </AppText>
@@ -110,14 +112,14 @@ function ReadingSummary({
         <AppText
           variant={isCompact ? 'heading' : 'subtitle'}
           isNumeric
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.tile}
         >
           {formatReading(step, reading, settings.tempUnit)}
         </AppText>
       ) : (
         <Badge label={LEVEL_LABELS[level]} color={level} />
       )}
-      <AppText variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <AppText variant="caption" maxFontSizeMultiplier={maxFontScales.tile}>
         Target {formatRange(target)}
       </AppText>
     </View>

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { TestTube, TUBE_ASPECT_RATIO } from '../../components/TestTube';
 import { useContentWidth } from '../../theme/layout';
+import { maxFontScales } from '../../theme/typography';
 import type { SampleAppearance } from './stepGuides';
 
 /** The width that the labels, the arrow and the card's padding need. */
@@ -28,7 +29,11 @@ export function EndPoint({ before, after, fallingDrop }: Props): ReactElement {
       style={[styles.frame, { maxHeight }]}
     >
       <Row gap="sm" style={StyleSheet.absoluteFill}>
-        <AppText color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.labelBefore}>
+        <AppText
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.tile}
+          style={styles.labelBefore}
+        >
           {before.label}
         </AppText>
         <View style={styles.firstTube}>
@@ -37,7 +42,11 @@ export function EndPoint({ before, after, fallingDrop }: Props): ReactElement {
         </View>
         <Icon name="forward" color="textSecondary" />
         <TestTube color={after.color} height="100%" />
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.2} style={styles.labelAfter}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={maxFontScales.tile}
+          style={styles.labelAfter}
+        >
           {after.label}
         </AppText>
       </Row>

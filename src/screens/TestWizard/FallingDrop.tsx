@@ -10,7 +10,7 @@ import Animated, {
 import { Logo } from '../../components/Logo';
 
 const FALL_DURATION_MS = 320;
-const FALL_DISTANCE = 52;
+const FALL_DISTANCE_PT = 52;
 const DROP_SIZE = 18;
 
 /** `dropProgress` runs from 0 to 1 after each `releaseDrop`, without a React render. */
@@ -26,7 +26,7 @@ export function useDropAnimation(): { dropProgress: SharedValue<number>; release
 export function FallingDrop({ progress }: { progress: SharedValue<number> }): ReactElement {
   const fallStyle = useAnimatedStyle(() => ({
     opacity: progress.get() < 1 ? 1 : 0,
-    transform: [{ translateY: progress.get() * FALL_DISTANCE }],
+    transform: [{ translateY: progress.get() * FALL_DISTANCE_PT }],
   }));
   return (
     <Animated.View style={[styles.drop, fallStyle]}>

@@ -67,7 +67,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** The safe answer lies where Next was, so that tapping through never confirms a value. */
+/** The reject button has the position of Next, so that repeated presses never confirm a value. */
 export function QuestionSheet({
   question,
   settings,

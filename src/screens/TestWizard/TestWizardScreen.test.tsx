@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   applyAllDoses,
@@ -96,12 +96,12 @@ describe('the counter', () => {
     expect(getButton('Decrease temperature')).toBeDisabled();
   });
 
-  it('does not repeat when held', async () => {
+  it('counts a long press as one drop', async () => {
     await resumeAtStep('alkalinity', { values: { alkalinity: 3 } });
 
-    await fireEvent(getButton('Increase total alkalinity'), 'longPress');
+    await userEvent.longPress(getButton('Increase total alkalinity'), { duration: 1000 });
 
-    expectCounter('3 drops');
+    expectCounter('4 drops');
   });
 
   it('is the only part that a drop tap re-renders', async () => {
@@ -255,7 +255,7 @@ describe('a re-test', () => {
     expectCounter('0 drops');
   });
 
-  it('does not repeat the dose when the owner taps through', async () => {
+  it('does not repeat the dose when Next is pressed without changing a value', async () => {
     await startRetestAfterChlorine();
 
     await pressThroughSteps();

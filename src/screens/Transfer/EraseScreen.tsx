@@ -8,7 +8,7 @@ import { eraseAllData } from '../../store/transfer/eraseAllData';
 import { CountsCard } from './CountsCard';
 import { MessageCard } from '../../components/MessageCard';
 import { TransferFrame } from './TransferFrame';
-import { useRootBelow } from './useRootBelow';
+import { useRootRouteInsertion } from './useRootRouteInsertion';
 import { useTransfer } from './useTransfer';
 
 export function EraseScreen({ navigation }: ScreenProps<'Erase'>): ReactElement {
@@ -17,7 +17,7 @@ export function EraseScreen({ navigation }: ScreenProps<'Erase'>): ReactElement 
   const [isConfirming, setIsConfirming] = useState(false);
   const openConfirmation = (): void => setIsConfirming(true);
   const closeConfirmation = (): void => setIsConfirming(false);
-  useRootBelow();
+  useRootRouteInsertion();
 
   function openBackup(): void {
     closeConfirmation();

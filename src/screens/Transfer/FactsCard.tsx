@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardCaption } from '../../components/CardCaption';
 import { Row } from '../../components/Row';
 
 interface Fact {
@@ -11,9 +12,7 @@ interface Fact {
 export function FactsCard({ caption, facts }: { caption: string; facts: Fact[] }): ReactElement {
   return (
     <Card>
-      <AppText variant="captionStrong" color="textSecondary">
-        {caption}
-      </AppText>
+      <CardCaption>{caption}</CardCaption>
       {facts.map(({ name, value }) => (
         <Row key={name} accessible isSpread>
           <AppText>{name}</AppText>

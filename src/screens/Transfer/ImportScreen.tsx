@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { StepsCard } from '../../components/StepsCard';
 import { formatCount } from '../../formatting/numbers';
 import type { ScreenProps } from '../../routes/types';
 import {
@@ -12,7 +13,6 @@ import {
 import { saveRecords } from '../../store/transfer/saveRecords';
 import { ImportSummary } from './ImportSummary';
 import { MessageCard } from '../../components/MessageCard';
-import { StepsCard } from './StepsCard';
 import { TransferFrame, type FrameContent } from './TransferFrame';
 import { useTransfer } from './useTransfer';
 

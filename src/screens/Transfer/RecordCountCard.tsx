@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
+import { Card, cardStyles } from '../../components/Card';
 import { Figure } from '../../components/Figure';
+import { MessageCard } from '../../components/MessageCard';
 import { Row } from '../../components/Row';
 import { Waves } from '../../components/Waves';
 import { formatDate } from '../../formatting/dates';
@@ -11,7 +12,6 @@ import { formatNumber } from '../../formatting/numbers';
 import type { Message } from '../../formatting/text';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import type { HistoryRecord } from '../../storage/schemas/records';
-import { MessageCard } from '../../components/MessageCard';
 
 interface Props {
   records: HistoryRecord[];
@@ -41,7 +41,7 @@ export function RecordCountCard({ records, label, emptyMessage, warning }: Props
   const isEmpty = records.length === 0;
   if (isEmpty && emptyMessage && !warning) return <MessageCard icon="history" {...emptyMessage} />;
   return (
-    <Card style={styles.card}>
+    <Card style={cardStyles.expanded}>
       <Waves height="50%" />
       <View>
         <AppText variant="caption">
@@ -57,7 +57,3 @@ export function RecordCountCard({ records, label, emptyMessage, warning }: Props
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
-});

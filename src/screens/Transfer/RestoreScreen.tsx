@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { StepsCard } from '../../components/StepsCard';
 import { formatCount } from '../../formatting/numbers';
 import type { ScreenProps } from '../../routes/types';
 import {
@@ -9,9 +10,8 @@ import {
 } from '../../store/transfer/restoreThunks';
 import { RestoreSummary } from './RestoreSummary';
 import { MessageCard } from '../../components/MessageCard';
-import { StepsCard } from './StepsCard';
 import { TransferFrame, type FrameContent } from './TransferFrame';
-import { useRootBelow } from './useRootBelow';
+import { useRootRouteInsertion } from './useRootRouteInsertion';
 import { useTransfer } from './useTransfer';
 
 const STEPS = ['Choose your *dropwise-backup* file.', 'Check what it adds.', 'Tap *Restore*.'];
@@ -19,7 +19,7 @@ const STEPS = ['Choose your *dropwise-backup* file.', 'Check what it adds.', 'Ta
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
   const transfer = useTransfer();
   const [currentPreview, setPreview] = useState<RestorePreview | null>(null);
-  useRootBelow();
+  useRootRouteInsertion();
 
   function chooseFile(): void {
     transfer.runFileStep({

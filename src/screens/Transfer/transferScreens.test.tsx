@@ -104,7 +104,9 @@ describe('Import', () => {
   it('asks for CSV UTF-8 when decoding fails', async () => {
     const readText = () => Promise.reject(new Error('Invalid UTF-8'));
 
-    await chooseFile(await openTransfer(/Import tests/), '', /save it as CSV UTF-8/, { readText });
+    await chooseFile(await openTransfer(/Import tests/), '', /UTF-8/, { readText });
+
+    expect(screen.getByText(/save it as CSV UTF-8/)).toBeOnTheScreen();
   });
 
   it('stays cancelled when the file arrives afterward', async () => {
@@ -130,7 +132,7 @@ describe('Back up', () => {
 
     await pressButtons('Save backup');
 
-    await waitForText(expectedText);
+    expect(await waitForText(expectedText)).toBeOnTheScreen();
   });
 });
 
@@ -145,7 +147,7 @@ it('exports a CSV file named for today', async () => {
   ]);
 });
 
-it('erases past an unsaved change in Setup, and then opens first launch', async () => {
+it('erases despite an unsaved change in Setup, and then opens first launch', async () => {
   await renderApp({ records: [buildTest()] });
   await pressButtons('Setup');
   await chooseOption('Bromine');
@@ -172,6 +174,6 @@ describe('Share', () => {
 
     await pressButtons('Vault', /^Today/, /Share this test/);
 
-    await waitForText("Couldn't open sharing. Try again.");
+    expect(await waitForText("Couldn't open sharing. Try again.")).toBeOnTheScreen();
   });
 });

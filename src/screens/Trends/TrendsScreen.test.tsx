@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildSoak, buildTest, buildTimestamp, DAY_MS } from '../../../test/builders';
+import {
+  buildPastTest,
+  buildSoak,
+  buildTest,
+  buildTimestamp,
+  DAY_MS,
+} from '../../../test/builders';
 import {
   chooseOption,
   expectTexts,
@@ -11,10 +17,6 @@ import {
 
 // The Vault's list and tabs set timeouts, which would otherwise fire outside `act`.
 jest.useFakeTimers();
-
-function buildPastTest(ageDays, values = {}) {
-  return buildTest({ values, createdAt: buildTimestamp(-ageDays * DAY_MS) });
-}
 
 /** Opens Trends through the pH tile on Home. */
 async function openTrends(records) {
@@ -46,7 +48,7 @@ it('points to History when the tests are older than the period', async () => {
 });
 
 it('summarizes a reading chart for screen readers', async () => {
-  await openTrends([buildTest(), buildPastTest(5, { ph: 8 })]);
+  await openTrends([buildTest(), buildPastTest(5, { values: { ph: 8 } })]);
 
   expect(
     screen.getByLabelText('pH chart, 2 points, from 8.0 to 7.5, 1 on target'),
@@ -54,7 +56,7 @@ it('summarizes a reading chart for screen readers', async () => {
 });
 
 it('summarizes the index chart, off-scale points included', async () => {
-  await openTrends([buildTest(), buildPastTest(5, { calcium: 0 })]);
+  await openTrends([buildTest(), buildPastTest(5, { values: { calcium: 0 } })]);
 
   expect(
     screen.getByLabelText(
@@ -64,7 +66,7 @@ it('summarizes the index chart, off-scale points included', async () => {
 });
 
 it('shows the value and date of a touched point, and leads to its test', async () => {
-  await openTrends([buildTest(), buildPastTest(5, { ph: 8 })]);
+  await openTrends([buildTest(), buildPastTest(5, { values: { ph: 8 } })]);
   const chart = screen.getByLabelText(/^pH chart/);
 
   await fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 0, locationY: 0 } });

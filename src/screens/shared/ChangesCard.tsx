@@ -3,6 +3,7 @@ import { getReadingLevel } from '../../chemistry/targets';
 import { getStepTarget, listReadings, READING_FIELDS } from '../../chemistry/testSteps';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CardCaption } from '../../components/CardCaption';
 import { Row } from '../../components/Row';
 import { formatRelativeDateTime } from '../../formatting/dates';
 import { formatLsi, formatReadingValue, getShortReadingName } from '../../formatting/readings';
@@ -54,9 +55,7 @@ export function ChangesCard({
   const changes = listChanges(previous, current);
   return (
     <Card>
-      <AppText variant="captionStrong" color="textSecondary">
-        Since {formatRelativeDateTime(previous.createdAt, nowMs)}
-      </AppText>
+      <CardCaption>Since {formatRelativeDateTime(previous.createdAt, nowMs)}</CardCaption>
       {changes.length === 0 && <AppText>No reading has changed.</AppText>}
       {changes.map(({ name, previousText, currentText, color }) => (
         <Row key={name} isSpread accessible>

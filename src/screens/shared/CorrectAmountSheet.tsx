@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import type { VolumeUnit } from '../../chemistry/settings';
-import { AmountStepper, getDisplayedAmountBase } from '../../components/AmountStepper';
+import { AmountStepper } from '../../components/AmountStepper';
 import { FormSheet } from '../../components/FormSheet';
 import { CHEMICAL_NAMES } from '../../formatting/chemicals';
+import { getDisplayedAmountBase } from '../../formatting/entryUnits';
 import { lowercaseFirst } from '../../formatting/text';
 import { getAppliedAmountBase, getAppliedDisplayUnits } from '../../storage/appliedAmount';
 import type { Dose } from '../../storage/schemas/dose';

@@ -10,6 +10,7 @@ import {
   getDoseQueue,
   hasPendingRequiredDose,
   hasStartedTreatment,
+  needsFullTest,
 } from '../../store/plan/doseQueue';
 import { selectRetestableId } from '../../store/plan/planSelectors';
 import { usePlanLock } from '../../store/plan/usePlanLock';
@@ -24,8 +25,7 @@ function getFollowUpTest(
   if (record.type === 'water_change') {
     return getDoseQueue(record).length === 0 ? { type: 'test', label: 'Start Test' } : null;
   }
-  const needsFullTest = record.advice.some(({ kind }) => kind === 'ph_needs_full_test');
-  return needsFullTest
+  return needsFullTest(record)
     ? { type: 'test', label: 'Start a full test' }
     : { type: 'quick_check', label: 'Quick check' };
 }

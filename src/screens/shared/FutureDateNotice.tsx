@@ -4,10 +4,11 @@ import { Notice } from '../../components/Notice';
 import { formatFullDateTime } from '../../formatting/dates';
 import { formatCount } from '../../formatting/numbers';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
-import { redateFutureRecords, useFutureRecordCount } from '../../store/history/futureDates';
+import { redateFutureRecords } from '../../store/history/futureDates';
+import { useFutureRecordCount } from '../../store/history/useFutureRecordCount';
 import { useAppDispatch } from '../../store/hooks';
 
-/** Appears while the history runs ahead of the clock. Either of the two may be the wrong one. */
+/** Appears while a stored timestamp is later than the clock. Either of the two may be wrong. */
 export function FutureDateNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
   const nowMs = useCurrentMinuteMs();

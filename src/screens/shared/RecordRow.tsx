@@ -15,6 +15,7 @@ import { selectTestChain } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
 import { applyOpacity, bandColorNames, colors } from '../../theme/colors';
 import { radii, spacing, useIsCompact } from '../../theme/layout';
+import { maxFontScales } from '../../theme/typography';
 
 export const RECORD_ICONS: Record<HistoryRecord['type'], IconName> = {
   test: 'drop',
@@ -66,7 +67,7 @@ export function RecordRow({ record, onDelete }: Props): ReactElement {
             variant={test.lsi === null ? 'captionStrong' : 'button'}
             color={color}
             isCentered
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={maxFontScales.tile}
           >
             {formatLsi(test.lsi)}
           </AppText>

@@ -12,6 +12,7 @@ import { saveState } from '../../store/persistence';
 import { loadProblemsDismissed } from '../../store/storageStatusSlice';
 import { colors } from '../../theme/colors';
 import { contentColumn, spacing } from '../../theme/layout';
+import { maxFontScales } from '../../theme/typography';
 
 const SAVE_FAILED_MESSAGE = "Couldn't save – try again";
 
@@ -71,13 +72,17 @@ function BannerRow({ message, actionLabel, onPress }: BannerRowProps): ReactElem
       <AppText
         variant="captionStrong"
         color="textOnAccent"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.control}
         style={styles.message}
       >
         {message}
       </AppText>
       <Touchable onPress={onPress} style={styles.action}>
-        <AppText variant="button" color="textOnAccent" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="button"
+          color="textOnAccent"
+          maxFontSizeMultiplier={maxFontScales.control}
+        >
           {actionLabel}
         </AppText>
       </Touchable>

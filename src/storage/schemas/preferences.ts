@@ -2,6 +2,9 @@ import * as v from 'valibot';
 import { countSchema } from './common';
 import { doseSchema } from './dose';
 
+export const REMINDER_IDS = ['test', 'filter', 'drain'] as const;
+export type ReminderId = (typeof REMINDER_IDS)[number];
+
 /** 0 is Sunday, as in `Date.prototype.getDay`. */
 const weekdaySchema = v.pipe(countSchema, v.maxValue(6));
 

@@ -132,3 +132,7 @@ export function isMeasurementRecord(record: HistoryRecord): record is Measuremen
 export function isTestRecord(record: HistoryRecord): record is TestRecord {
   return record.type === 'test';
 }
+
+export function isFreshFill(record: HistoryRecord): boolean {
+  return record.type === 'water_change' && record.replacedFraction === 1;
+}

@@ -5,6 +5,7 @@ import type { DosePlan } from '../../chemistry/planDoses';
 import { calculateChange, type Chemical } from '../../chemistry/rateTable';
 import { DICHLOR_SWITCH_CYA_PPM } from '../../chemistry/waterLife';
 import type { Dose } from '../../storage/schemas/dose';
+import { isFreshFill, type WaterChangeRecord } from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
 import { createId, createPlanFields, type RecordIdentity } from '../history/createRecord';
 import { selectNextTimestamp } from '../history/historySelectors';
@@ -87,16 +88,17 @@ export function recordWaterChange(replacedFraction: number, ageDays: number): Ap
     const identity = createIdentity(getState(), clock.getNowMs(), ageDays);
     const settings = identity.settingsSnapshot;
     const plan = ageDays === 0 ? planWaterChange(replacedFraction, settings) : EMPTY_PLAN;
+    const record: WaterChangeRecord = {
+      type: 'water_change',
+      ...createPlanFields(identity, plan),
+      replacedFraction,
+    };
 
     if (ageDays === 0) dispatch(clearJetsTimer());
-    dispatch(
-      recordsSaved([
-        { type: 'water_change', ...createPlanFields(identity, plan), replacedFraction },
-      ]),
-    );
+    dispatch(recordsSaved([record]));
     // CYA may have built up again since a fill on an earlier day.
     const isCyaLow = (selectCyaEstimatePpm(getState()) ?? 0) < DICHLOR_SWITCH_CYA_PPM;
-    if (replacedFraction === 1 && settings.dichlorPhase === 'liquid' && isCyaLow) {
+    if (isFreshFill(record) && settings.dichlorPhase === 'liquid' && isCyaLow) {
       dispatch(updateSettings({ dichlorPhase: 'dichlor' }));
     }
     return identity.id;

@@ -22,7 +22,7 @@ describe('findSoakDoseBlocker', () => {
     ['a reading of the previous water', [buildWaterChange(), buildTest()], 'no_recent_ph'],
     ['10 ppm', [buildQuickCheck({ values: { sanitizer: 20 } })], null],
     ['10.5 ppm', [buildQuickCheck({ values: { sanitizer: 21 } })], 'sanitizer_too_high'],
-  ])('evaluates %s', (_name, records, expectedBlocker) => {
+  ])('blocks the dose only when required, given %s', (_name, records, expectedBlocker) => {
     expect(findSoakDoseBlocker(deriveWaterState(records), NOW_MS)).toBe(expectedBlocker);
   });
 });

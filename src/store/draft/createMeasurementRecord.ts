@@ -10,7 +10,7 @@ import { createPlanFields } from '../history/createRecord';
 import { getTreatmentCycles } from './treatmentCycles';
 
 /** What a plan depends on beyond the entered values. */
-export interface MeasurementContext {
+interface MeasurementContext {
   createdAt: string;
   boratePpm: number;
   /** The tests that the draft re-tests, oldest first. */

@@ -18,7 +18,7 @@ export function mergeCorrection(
   const recalculatedDoses = corrected.doses
     .filter((dose) => !appliedDoses.some((appliedDose) => isSameCorrection(appliedDose, dose)))
     .map((dose) => (isReadingAffected(dose, appliedDoses) ? deferUntilRetest(dose) : dose))
-    .map((dose) => restoreChoices(dose, original.doses));
+    .map((dose) => restoreDoseStatus(dose, original.doses));
 
   return {
     ...corrected,
@@ -40,7 +40,7 @@ export function recalculateDoses(record: MeasurementRecord): MeasurementRecord {
 }
 
 /** A dose whose amount and gate are unchanged stays skipped or unavailable. */
-function restoreChoices(dose: Dose, originalDoses: Dose[]): Dose {
+function restoreDoseStatus(dose: Dose, originalDoses: Dose[]): Dose {
   const original = originalDoses.find((originalDose) => isSameCorrection(originalDose, dose));
   const isUnchanged =
     original?.stagedAmountBase === dose.stagedAmountBase &&

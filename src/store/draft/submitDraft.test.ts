@@ -92,7 +92,7 @@ it('diagnoses a stall after two acid cycles that leave pH at 8.0', async () => {
   });
 });
 
-it('remembers the sample size for the next test', async () => {
+it('saves the sample size to the settings', async () => {
   const store = await openTestStore({ draft: buildDraft() });
   store.dispatch(sampleSizeChanged(25));
 

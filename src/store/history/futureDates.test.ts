@@ -26,24 +26,37 @@ async function openRedatedStore(olderRecord = pastTest) {
   return store;
 }
 
-it('leaves no timestamp in the future, and no timer', async () => {
-  const { records, timer } = (await openRedatedStore()).getState();
+it('leaves no timestamp in the future', async () => {
+  const { records } = (await openRedatedStore()).getState();
 
   expect(JSON.stringify(records)).not.toContain('2027-02');
-  expect(timer).toBeNull();
 });
 
-it('dates readings 12 hours ago and doses now', async () => {
+it('clears the timer', async () => {
+  expect((await openRedatedStore()).getState().timer).toBeNull();
+});
+
+it('dates readings 12 hours ago', async () => {
   const store = await openRedatedStore();
 
   expect(store.getNewestRecord().createdAt).toBe(buildTimestamp(-12 * HOUR_MS));
+});
+
+it('dates doses now', async () => {
+  const store = await openRedatedStore();
+
   expect(store.getDose('liquid_chlorine').appliedAt).toBe(buildTimestamp());
 });
 
-it('keeps the order of the records, and alters no past one', async () => {
+it('keeps the order of the records', async () => {
   const state = (await openRedatedStore()).getState();
 
   expect(listRecordIds(state)).toEqual(['soak', 'test', 'past']);
+});
+
+it('alters no past record', async () => {
+  const state = (await openRedatedStore()).getState();
+
   expect(state.records[2]).toEqual(pastTest);
 });
 

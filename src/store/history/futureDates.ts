@@ -1,41 +1,19 @@
 /** Repairs the history after the phone's clock was ahead. A future record would close every new plan. */
-import { millisecondsInHour } from 'date-fns/constants';
 import { READING_VALIDITY_MS } from '../../chemistry/dose';
-import { useClockSelector } from '../../services/clockHooks';
 import type { HistoryRecord } from '../../storage/schemas/records';
-import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
-import { useAppSelector } from '../hooks';
-import { selectLastAppliedDose } from '../plan/planSelectors';
+import { createTimestamp, listTimestamps, parseTimestamp } from '../../storage/timestamps';
 import { clearJetsTimer } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
 import { selectRecords } from './historySelectors';
 import { recordsSaved } from './historySlice';
 import { markMissingDoses } from './markMissingDoses';
 
-/** `selectNextTimestamp` absorbs a smaller correction of the clock. */
-const CLOCK_TOLERANCE_MS = millisecondsInHour;
-
-function isInFuture(timestamp: string | null | undefined, nowMs: number): boolean {
+export function isInFuture(timestamp: string | null | undefined, nowMs: number): boolean {
   return typeof timestamp === 'string' && parseTimestamp(timestamp) > nowMs;
 }
 
-function hasFutureDate({ createdAt, updatedAt, doses }: HistoryRecord, nowMs: number): boolean {
-  const timestamps = [createdAt, updatedAt, ...doses.map(({ appliedAt }) => appliedAt)];
-  return timestamps.some((timestamp) => isInFuture(timestamp, nowMs));
-}
-
-/** Returns the number of records to redate. The history is scanned only while it is ahead of the clock. */
-export function useFutureRecordCount(): number {
-  const records = useAppSelector(selectRecords);
-  const latestTimestamps = [
-    records[0]?.createdAt,
-    useAppSelector(selectLastAppliedDose)?.appliedAt,
-  ];
-  return useClockSelector((nowMs) =>
-    latestTimestamps.some((timestamp) => isInFuture(timestamp, nowMs + CLOCK_TOLERANCE_MS))
-      ? records.filter((record) => hasFutureDate(record, nowMs)).length
-      : 0,
-  );
+export function hasFutureDate(record: HistoryRecord, nowMs: number): boolean {
+  return listTimestamps(record).some((timestamp) => isInFuture(timestamp, nowMs));
 }
 
 /**

@@ -106,8 +106,8 @@ describe('deleting the newest record', () => {
   });
 
   it.each([
-    ['remembers a dose applied now', buildTimestamp(), buildTimestamp()],
-    ['forgets a dose dated in the future', buildTimestamp(DAY_MS), undefined],
+    ['retains a dose applied now', buildTimestamp(), buildTimestamp()],
+    ['discards a dose dated in the future', buildTimestamp(DAY_MS), undefined],
   ])('%s', async (_name, createdAt, expectedAppliedAt) => {
     const store = await deleteNewestRecord(applyAllDoses(buildSoak({ createdAt })));
 
@@ -115,8 +115,8 @@ describe('deleting the newest record', () => {
   });
 
   it.each([
-    ['remembers the dose across a restart', 0, buildTimestamp()],
-    ['forgets the dose at a launch 12 hours later', 12 * HOUR_MS, undefined],
+    ['retains the dose across a restart', 0, buildTimestamp()],
+    ['discards the dose at a launch 12 hours later', 12 * HOUR_MS, undefined],
   ])('%s', async (_name, elapsedMs, expectedAppliedAt) => {
     const { storage, clock, dispatch } = await deleteNewestRecord(applyAllDoses(buildSoak()));
     await dispatch(saveState());

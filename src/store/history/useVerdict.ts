@@ -1,9 +1,9 @@
 import { formatVerdict, type Verdict, type VerdictExpiry } from '../../formatting/verdict';
 import { useClockSelector } from '../../services/clockHooks';
-import { isDoseApplied } from '../../storage/appliedAmount';
 import { hasExpired } from '../../storage/expiry';
 import type { HistoryRecord, MeasurementRecord } from '../../storage/schemas/records';
 import { useAppSelector } from '../hooks';
+import { hasStartedTreatment } from '../plan/doseQueue';
 import { selectLastAppliedDose } from '../plan/planSelectors';
 import { selectSettings } from '../settingsSlice';
 import type { RootState } from '../types';
@@ -31,8 +31,7 @@ export function selectEventExpiry(
 
   const isTreated =
     record.hasMissingDoses ||
-    record.aerationStartedAt !== null ||
-    record.doses.some(isDoseApplied) ||
+    hasStartedTreatment(record) ||
     (selectLastAppliedDose(state)?.appliedAt ?? '') > record.createdAt;
   return isTreated ? 'treated' : null;
 }

@@ -5,6 +5,7 @@ import {
   JETS_DURATION_MS,
   MIN_DOSE_INTERVAL_MS,
 } from '../../chemistry/dose';
+import { isTreatmentFinished } from '../../chemistry/planDoses';
 import { isDoseApplied } from '../../storage/appliedAmount';
 import type { Dose } from '../../storage/schemas/dose';
 import type { PlanRecord } from '../../storage/schemas/records';
@@ -51,4 +52,13 @@ export function hasStartedTreatment(record: PlanRecord): boolean {
 /** Any jets cycle of a plan that requires aeration runs with air, and so satisfies it. */
 export function isAerationPending(record: PlanRecord): boolean {
   return record.isAerationRequired && !hasStartedTreatment(record);
+}
+
+/** Returns whether the readings of `record` call for no treatment, and none may be unrecorded. */
+export function isPlanFinished(record: PlanRecord): boolean {
+  return isTreatmentFinished(record) && !record.hasMissingDoses;
+}
+
+export function needsFullTest({ advice }: PlanRecord): boolean {
+  return advice.some(({ kind }) => kind === 'ph_needs_full_test');
 }

@@ -2,8 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { setDay } from 'date-fns/setDay';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { ReminderId } from '../../formatting/reminders';
-import type { ReminderSettings } from '../../storage/schemas/preferences';
+import type { ReminderId, ReminderSettings } from '../../storage/schemas/preferences';
 import type { DrainStatus } from '../water/drainStatus';
 
 export interface PlannedReminder {

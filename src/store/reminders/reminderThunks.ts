@@ -1,5 +1,5 @@
-import { REMINDER_IDS, REMINDER_MESSAGES } from '../../formatting/reminders';
-import type { ReminderSettings } from '../../storage/schemas/preferences';
+import { REMINDER_MESSAGES } from '../../formatting/reminders';
+import { REMINDER_IDS, type ReminderSettings } from '../../storage/schemas/preferences';
 import { remindersSynced } from '../notificationStatusSlice';
 import { remindersChanged } from '../preferencesSlice';
 import { selectSettings } from '../settingsSlice';

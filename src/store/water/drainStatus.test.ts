@@ -46,9 +46,14 @@ it('postpones the date by the replaced share of the age', () => {
   expect(schedule).toMatchObject({ ageDays: 60, remainingDays: 60 });
 });
 
-it('is due after a change of sanitizer, until a fresh fill', () => {
+it('is due after a change of sanitizer', () => {
   const settings = { sanitizer: 'bromine' };
 
   expect(getStatus([buildTest()], settings).reason).toBe('sanitizer_changed');
+});
+
+it('is not due once a fresh fill follows a change of sanitizer', () => {
+  const settings = { sanitizer: 'bromine' };
+
   expect(getStatus([buildFill(0), buildTest()], settings).reason).toBeNull();
 });

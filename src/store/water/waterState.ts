@@ -3,12 +3,13 @@ import { isSanitizerDose } from '../../chemistry/dose';
 import type { Sanitizer } from '../../chemistry/settings';
 import { calculateDichlorCyaPpm } from '../../chemistry/waterLife';
 import { getAppliedAmountBase, isDoseApplied } from '../../storage/appliedAmount';
-import type {
-  HistoryRecord,
-  ImportedHistoryRecord,
-  MeasurementRecord,
-  PlanRecord,
-  WaterChangeRecord,
+import {
+  isFreshFill,
+  type HistoryRecord,
+  type ImportedHistoryRecord,
+  type MeasurementRecord,
+  type PlanRecord,
+  type WaterChangeRecord,
 } from '../../storage/schemas/records';
 import { parseTimestamp } from '../../storage/timestamps';
 import { selectRecords } from '../history/historySelectors';
@@ -41,10 +42,6 @@ const UNKNOWN_WATER: WaterState = {
   lastSanitizerPpm: null,
   sanitizer: null,
 };
-
-export function isFreshFill(record: HistoryRecord): boolean {
-  return record.type === 'water_change' && record.replacedFraction === 1;
-}
 
 function applyWaterChange(water: WaterState, record: WaterChangeRecord): void {
   const changedAtMs = parseTimestamp(record.createdAt);

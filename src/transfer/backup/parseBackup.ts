@@ -3,7 +3,7 @@ import { countSchema, timestampSchema } from '../../storage/schemas/common';
 import { preferencesSchema } from '../../storage/schemas/preferences';
 import { historyRecordSchema, type HistoryRecord } from '../../storage/schemas/records';
 import { settingsSchema } from '../../storage/schemas/settings';
-import { parseTimestamp } from '../../storage/timestamps';
+import { listTimestamps, parseTimestamp } from '../../storage/timestamps';
 import type { Failure } from '../failures';
 import { scaleProgress, visitInChunks, type Task } from '../task';
 import { BACKUP_FORMAT, BACKUP_VERSION, hasBackupSignature, type Backup } from './backupFormat';
@@ -15,7 +15,7 @@ export interface RejectedRecord {
   reason: 'invalid' | 'future_date';
 }
 
-export interface ParsedBackup {
+interface ParsedBackup {
   backup: Backup;
   rejectedRecords: RejectedRecord[];
 }
@@ -34,15 +34,6 @@ const outlineSchema = v.object({
   reminders: preferencesSchema.entries.reminders,
   records: v.custom<unknown[]>(Array.isArray),
 });
-
-function listTimestamps(record: HistoryRecord): string[] {
-  return [
-    record.createdAt,
-    record.updatedAt,
-    record.type === 'imported' ? null : record.aerationStartedAt,
-    ...record.doses.map((dose) => dose.appliedAt),
-  ].filter((timestamp) => timestamp !== null);
-}
 
 /** The store finds a dose by `sessionId` and `id`, so a mismatch would update another dose. */
 function hasConsistentDoses({ type, id, doses }: HistoryRecord): boolean {

@@ -38,7 +38,7 @@ const NAME_PATTERNS = {
   sourceId: /^dropwiseid$/,
 };
 
-export type ColumnKind = keyof typeof NAME_PATTERNS;
+type ColumnKind = keyof typeof NAME_PATTERNS;
 
 const COLUMN_KINDS = Object.keys(NAME_PATTERNS) as ColumnKind[];
 

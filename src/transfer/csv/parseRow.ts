@@ -79,7 +79,7 @@ function parseReadings(row: CsvRow, { columns }: Header): RowReadings | RowError
   return isEmpty ? { reason: 'no_readings', message: 'It has no readings.' } : readings;
 }
 
-function selectSanitizerReading(
+function getSanitizerReading(
   readings: RowReadings,
   preferredSanitizer: Sanitizer | undefined,
 ): Pick<ImportedRecord, 'sanitizer' | 'sanitizerPpm'> {
@@ -118,7 +118,7 @@ export function parseRow(
   const sourceId = getValueText(row, header.columns.sourceId);
   return {
     createdAt: createTimestamp(timeMs),
-    ...selectSanitizerReading(readings, sanitizer),
+    ...getSanitizerReading(readings, sanitizer),
     tempF: readings.temperature ?? null,
     taPpm: readings.alkalinity ?? null,
     ph: readings.ph ?? null,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { NumberedList } from '../../components/NumberedList';
+import { Card } from './Card';
+import { NumberedList } from './NumberedList';
 
 export function StepsCard({ steps }: { steps: string[] }): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { selectHasCompletedSetup } from '../../store/settingsSlice';
  * Erasing, and restoring on first launch, replace the navigator's screen set and leave the current
  * screen alone in the stack. This inserts the new root below it, so that going back leads there.
  */
-export function useRootBelow(): void {
+export function useRootRouteInsertion(): void {
   const navigation = useRootNavigation();
   const { key, name } = useRoute();
   const isBottomRoute = useNavigationState(({ routes }) => routes[0]?.key === key);
