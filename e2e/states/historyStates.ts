@@ -107,6 +107,7 @@ export const HISTORY_STATES: Record<string, StateOpener> = {
     (app) => app.stepValue('people', 6),
     'See dose',
   ),
+  'care-soak-saved': openSample('Care', /After a soak/, 'See dose', scrollToText('Soak saved')),
   'care-soak-ended': openSample(
     'Care',
     /After a soak/,
@@ -117,6 +118,20 @@ export const HISTORY_STATES: Record<string, StateOpener> = {
   'care-addition': openHistory([], 'Care', /Log an addition/),
   'care-addition-amount': openHistory([], 'Care', /Log an addition/, /Dichlor/),
   'care-water-change': openHistory([], 'Care', 'I changed the water', chooseOption('Partial')),
+  'care-partial-saved': openHistory(
+    [],
+    'Care',
+    'I changed the water',
+    chooseOption('Partial'),
+    'Save',
+  ),
+  'care-change-repeated': openHistory([buildWaterChange()], 'Care', 'I changed the water', 'Save'),
+  'care-change-earlier': openHistory(
+    [buildPastTest(1, { settings: { sanitizer: 'bromine' } })],
+    'Care',
+    'I changed the water',
+    (app) => app.stepValue('days ago', 2),
+  ),
   'care-fresh-fill': openHistory(
     [buildPastTest(1, { settings: { sanitizer: 'bromine' } })],
     'Care',

@@ -118,6 +118,7 @@ export const TESTING_STATES: Record<string, StateOpener> = {
   'wizard-celsius-limit': openWizard({ values: { temperature: 43 }, settings: { tempUnit: 'C' } }),
   'wizard-help': openWizard({ currentStep: 'alkalinity' }, 'Help'),
   'wizard-zero-drops': openWizard({ currentStep: 'alkalinity', values: { alkalinity: 0 } }, 'Next'),
+  'wizard-stale': openWizard({ createdAt: buildTimestamp(-14 * HOUR_MS) }),
   'wizard-retest': openRetest('calcium'),
   'wizard-retest-ph': openRetest('ph'),
   'wizard-retest-question': openRetest('cyanuricAcid', 'Next'),

@@ -106,5 +106,12 @@ export const TREATMENT_STATES: Record<string, StateOpener> = {
   'timer-late': openTimerWithNotifications('inexact', 'Not now'),
   'timer-failed': openTimerWithNotifications('failing'),
   'timer-stop': openPlan({ values: UNBALANCED }, 'Start jets timer', 'Stop'),
+  'plan-recent-dose': openPlan(
+    { values: LOW_SANITIZER },
+    'Start jets timer',
+    'Stop',
+    'Stop timer',
+    'Done, re-test',
+  ),
   'timer-early-retest': openPlan({ values: UNBALANCED }, 'Start jets timer', 'Done, re-test'),
 };

@@ -107,13 +107,10 @@ export class AppDriver {
     await this.page.getByRole('button', { name }).click({ clickCount: Math.abs(tapCount) });
   }
 
-  /** Completes wizard steps, given as tap counts by field name. A re-test counts drops from 0. */
+  /** Completes wizard steps, given as tap counts by field name. */
   async enterSteps(tapCounts: Record<string, number>) {
     for (const [fieldName, tapCount] of Object.entries(tapCounts)) {
       await this.page.getByRole('button', { name: `Increase ${fieldName}` }).waitFor();
-      if (tapCount > 0 && (await this.getText('Count from 0').isVisible())) {
-        await this.tapControl('Count from 0');
-      }
       await this.stepValue(fieldName, tapCount);
       await this.tapControl('Next');
     }

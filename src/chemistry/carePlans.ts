@@ -1,8 +1,9 @@
 /** Plans for quick checks, soaks and water changes. */
 import { adviseOnSanitizer, type Advice } from './advice';
+import { convertToDisplayUnits } from './displayUnits';
 import { isDosePending, STAGED_FRACTION, stageDose, type PlannedDose } from './dose';
 import { findSanitizerGate, MIN_PH_FOR_SANITIZER } from './gates';
-import { isInRange } from './numbers';
+import { clampToRange, isInRange } from './numbers';
 import type { DosePlan } from './planDoses';
 import { calculateAmountBase } from './rateTable';
 import { BROMINE_PER_CHLORINE, type SanitizerReadings } from './readings';
@@ -50,6 +51,22 @@ export function calculateBatherDemand(load: BatherLoad, settings: Settings): num
 
 function appendSecondHalf(dose: PlannedDose): PlannedDose[] {
   return isDosePending(dose) ? [dose, { ...dose, isSecondHalf: true }] : [dose];
+}
+
+/** Returns the amount of a second half that keeps both halves within the full amount. */
+export function stageSecondHalf(
+  { chemical, fullAmountBase, limit }: PlannedDose,
+  firstAmountBase: number,
+): Pick<PlannedDose, 'stagedAmountBase' | 'displayUnits'> {
+  const stagedAmountBase = clampToRange(fullAmountBase - firstAmountBase, {
+    min: 0,
+    max: fullAmountBase * STAGED_FRACTION,
+  });
+  const maxAmountBase = limit ? stagedAmountBase : Infinity;
+  return {
+    stagedAmountBase,
+    displayUnits: convertToDisplayUnits(chemical, stagedAmountBase, maxAmountBase),
+  };
 }
 
 /** Replaces the sanitizer that `load` consumed, behind the pH gate at `lastPh`. */

@@ -23,9 +23,9 @@ const GATE_MESSAGES: Record<GateReason, string> = {
 
 const LIMIT_MESSAGES: Record<DoseLimit, (amount: string) => string> = {
   acid_cap: (amount) =>
-    `Capped at the safe maximum for one round. ${amount} is carried forward: the re-test works it out again.`,
+    `Capped at the safe maximum for one round. ${amount} is carried forward. Don't add it: the re-test works it out again.`,
   min_predicted_ph: (amount) =>
-    `Limited to keep pH safe. ${amount} is carried forward: the re-test works it out again.`,
+    `Limited to keep pH safe. ${amount} is carried forward. Don't add it: the re-test works it out again.`,
   sanitizer_cap: (amount) =>
     `Capped at the safe maximum. ${amount} is held back: a quick check shows if more is needed.`,
 };
@@ -101,6 +101,10 @@ export function formatDoseOutcome(dose: Dose, volumeUnit: VolumeUnit): DoseOutco
     case 'recommended':
       return isMeasurable(dose.displayUnits)
         ? { kind: 'not_applied', label: 'Not added', detail }
-        : { kind: 'negligible', label: 'No dose needed', detail: 'The reading is close enough' };
+        : {
+            kind: 'negligible',
+            label: 'No dose needed',
+            detail: dose.isSecondHalf ? 'The first half covered it' : 'The reading is close enough',
+          };
   }
 }

@@ -1,5 +1,5 @@
 import { applyAllDoses, buildSoak, buildTest, buildWaterChange } from '../../test/builders';
-import { LOW_SANITIZER, LOW_SANITIZER_HIGH_PH } from '../../test/scenarios';
+import { LOW_SANITIZER, LOW_SANITIZER_HIGH_PH, UNBALANCED } from '../../test/scenarios';
 import { formatAerationDuration, formatJetsInstruction, formatNextAction } from './jets';
 
 function buildStalledTest(cause) {
@@ -23,6 +23,10 @@ it.each([
   ['Add the second half', buildWaterChange({ settings: { sanitizer: 'bromine' } })],
 ])('says "%s" after the first dose', (expectedText, record) => {
   expect(formatNextAction({ doses: record.doses.slice(1) })).toBe(expectedText);
+});
+
+it('offers no re-test while the required dose is pending', () => {
+  expect(formatNextAction(buildTest({ values: UNBALANCED }))).toBe('Add the baking soda');
 });
 
 it('asks for a first test after the bromide reserve', () => {

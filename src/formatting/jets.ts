@@ -3,6 +3,11 @@ import type { DosePlan } from '../chemistry/planDoses';
 import type { StallCause } from '../chemistry/stall';
 import type { Message } from './text';
 
+export const MIXING_WARNING: Message = {
+  title: 'Your last dose is under 45 minutes old',
+  body: "Until the water has mixed, a test can read wrong and call for a dose you don't need.",
+};
+
 function hasStalled({ advice }: DosePlan, cause: StallCause): boolean {
   return advice.some((item) => item.kind === 'stalled' && item.cause === cause);
 }
@@ -24,6 +29,7 @@ export function formatNextAction({ doses }: DosePlan, isLocked: boolean = false)
   const nextDose = isLocked ? undefined : doses.find(isDosePending);
   const isBromideReserve = doses.some(({ parameter }) => parameter === 'NaBr');
   if (!nextDose) return `Time to ${isBromideReserve ? 'test' : 're-test'} your water`;
+  if (nextDose.isRequired) return 'Add the baking soda';
   if (!nextDose.isSecondHalf) return 'Add the next dose, or re-test';
   return isBromideReserve ? 'Add the second half' : 'Add the second half, or do a quick check';
 }

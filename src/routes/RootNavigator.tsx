@@ -5,9 +5,9 @@ import { AboutScreen } from '../screens/About/AboutScreen';
 import { AdditionScreen } from '../screens/Addition/AdditionScreen';
 import { CareScreen } from '../screens/Care/CareScreen';
 import { DosePlanScreen } from '../screens/DosePlan/DosePlanScreen';
-import { FreshFillScreen } from '../screens/FreshFill/FreshFillScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { JetsTimerScreen } from '../screens/JetsTimer/JetsTimerScreen';
+import { NewWaterScreen } from '../screens/NewWater/NewWaterScreen';
 import { NoteScreen } from '../screens/Note/NoteScreen';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { ResultsScreen } from '../screens/Results/ResultsScreen';
@@ -89,7 +89,7 @@ export function RootNavigator({
             <Stack.Screen name="Soak" component={SoakScreen} />
             <Stack.Screen name="Addition" component={AdditionScreen} />
             <Stack.Screen name="WaterChange" component={WaterChangeScreen} />
-            <Stack.Screen name="FreshFill" component={FreshFillScreen} />
+            <Stack.Screen name="NewWater" component={NewWaterScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="YourData" component={YourDataScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />

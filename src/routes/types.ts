@@ -18,10 +18,11 @@ export type RootStackParamList = {
   SessionDetail: RecordParams;
   Note: RecordParams;
   Care: undefined;
-  Soak: undefined;
+  /** With a `recordId`, the screen edits that soak. */
+  Soak: RecordParams | undefined;
   Addition: undefined;
   WaterChange: undefined;
-  FreshFill: RecordParams;
+  NewWater: RecordParams;
   Reminders: undefined;
   YourData: undefined;
   Backup: undefined;

@@ -6,6 +6,7 @@ import {
   buildSoak,
   buildTest,
   buildTimestamp,
+  buildWaterChange,
   DAY_MS,
   MINUTE_MS,
 } from '../../../test/builders';
@@ -97,6 +98,16 @@ describe('after a soak', () => {
     expectTexts('Next: second half', 'You can add it now', 'Quick check');
   });
 
+  it('edits the saved soak instead of adding another', async () => {
+    await openSoak();
+    await pressButtons('See dose', /^Soak saved/);
+    await stepValue('people', 1);
+
+    await pressButtons('See dose', 'Back', 'Care');
+
+    expectTexts('3 of 133 bathers');
+  });
+
   it('makes Home ask for a test before the next soak', async () => {
     await openSoak();
 
@@ -154,9 +165,36 @@ describe('a water change', () => {
 
     await pressButtons('I changed the water');
     await chooseOption('Partial');
-    await pressButtons('Save');
+    await pressButtons('Save', 'Back');
 
     expectTexts('30 ppm in this water');
+  });
+
+  it('leads from a partial change to a full test', async () => {
+    await openCare();
+    await pressButtons('I changed the water');
+    await chooseOption('Partial');
+
+    await pressButtons('Save');
+
+    expectTexts('25% new water', 'Start Test');
+  });
+
+  it('asks before saving a second change on one day', async () => {
+    await openCare([buildWaterChange()]);
+
+    await pressButtons('I changed the water', 'Save');
+
+    expectTexts('A water change is already saved for today.');
+  });
+
+  it('asks about the bromide reserve for a change on an earlier day', async () => {
+    await openCare([], { sanitizer: 'bromine' });
+    await pressButtons('I changed the water');
+
+    await stepValue('days ago', 1);
+
+    expectTexts('Did you add the bromide reserve?');
   });
 
   it('counts the age from a fill on an earlier day', async () => {

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { formatRecordSummary } from '../../formatting/records';
+import { joinParts } from '../../formatting/text';
 import { useRootNavigation } from '../../routes/navigation';
 import type { ScreenProps } from '../../routes/types';
 import type { PlanRecord } from '../../storage/schemas/records';
@@ -9,6 +12,7 @@ import { selectPlanRecord } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
 import {
   getDoseQueue,
+  hasStartedTreatment,
   isAerationPending,
   isPlanFinished,
   needsFullTest,
@@ -59,6 +63,14 @@ function DosePlan({ record }: { record: PlanRecord }): ReactElement {
       {isFinished && <FinishedSummary record={record} />}
       <DoseList record={record} isReadOnly={lock !== null} />
       <AdviceList advice={advice.filter((item) => !isUrgentAdvice(item))} settings={settings} />
+      {record.type === 'soak' && lock === null && !hasStartedTreatment(record) && (
+        <ListRow
+          icon="edit"
+          title="Soak saved"
+          subtitle={joinParts(formatRecordSummary(record), 'Tap to change')}
+          onPress={() => navigation.navigate('Soak', { recordId: record.id })}
+        />
+      )}
       {hasPendingDose && <CycleGuide />}
     </Screen>
   );

@@ -17,7 +17,7 @@ import {
 import { CHEMICAL_NAMES, formatStrength, HANDLING_INSTRUCTIONS } from '../../formatting/chemicals';
 import { formatDoseLimit, formatDoseTarget, formatExpectedReading } from '../../formatting/doses';
 import { formatJetsInstruction } from '../../formatting/jets';
-import { formatFixed } from '../../formatting/numbers';
+import { formatFixed, formatPercent } from '../../formatting/numbers';
 import { formatVolume } from '../../formatting/readings';
 import { lowercaseFirst } from '../../formatting/text';
 import type { Dose } from '../../storage/schemas/dose';
@@ -41,6 +41,7 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
   const { availableAtMs, isAvailable } = useDoseAvailability(dose, record);
   const { volumeUnit } = record.settingsSnapshot;
   const name = CHEMICAL_NAMES[dose.chemical];
+  const shareText = formatPercent(dose.stagedAmountBase / dose.fullAmountBase);
   const limitText = formatDoseLimit(dose, volumeUnit);
 
   let phase: DosePhase = isAvailable ? 'active' : 'waiting';
@@ -77,7 +78,7 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
         </Row>
       )}
       <AmountPanel
-        label={isActive ? 'Add now (50%)' : 'Add after the wait (50%)'}
+        label={`Add ${isActive ? 'now' : 'after the wait'} (${shareText})`}
         amount={formatPrimaryAmount(dose.displayUnits, volumeUnit)}
         detail={formatSecondaryAmount(dose.displayUnits, volumeUnit)}
         illustration={<MeasureIllustration units={dose.displayUnits} volumeUnit={volumeUnit} />}

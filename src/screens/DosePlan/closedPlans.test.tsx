@@ -73,8 +73,8 @@ describe('after a change in Setup', () => {
   });
 });
 
-async function openQuickCheckPlan() {
-  await pressButtons('Care', /Quick check/);
+async function openQuickCheckPlan(...answers) {
+  await pressButtons('Care', /Quick check/, ...answers);
   await enterSteps({ 'free chlorine': 2, pH: 0 });
   await pressButtons('See dose plan');
 }
@@ -83,7 +83,7 @@ it('keeps the dose interval after the dosed record is deleted', async () => {
   await renderApp({ records: [applyAllDoses(buildTest({ values: { ph: 8 } }))] });
   await pressButtons('Vault', /^Today/, 'Delete', 'Delete test', 'Back');
 
-  await openQuickCheckPlan();
+  await openQuickCheckPlan('Test now anyway');
 
   expect(getButton('Start jets timer')).toBeDisabled();
 });

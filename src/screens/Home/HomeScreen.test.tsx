@@ -55,6 +55,12 @@ it('takes the verdict from a newer quick check, and dates the older index', asyn
   expect(getButton('Chlorine 1.0, Low')).toBeOnTheScreen();
 });
 
+it('labels an index from before a water change', async () => {
+  await renderApp({ records: [buildWaterChange(), buildTest()] });
+
+  expectTexts('Saturation index · old water');
+});
+
 it('gives no verdict from imported readings', async () => {
   await renderApp({ records: [buildImportedRecord()] });
 

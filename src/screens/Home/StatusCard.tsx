@@ -23,6 +23,7 @@ import {
 } from '../../store/history/historySelectors';
 import { useVerdict } from '../../store/history/useVerdict';
 import { useAppSelector } from '../../store/hooks';
+import { selectRetestableId } from '../../store/plan/planSelectors';
 import { spacing, useIsCompact } from '../../theme/layout';
 
 export function StatusCard(): ReactElement {
@@ -59,6 +60,7 @@ function VerdictCard({ measurement }: { measurement: MeasurementRecord }): React
   const nowMs = useCurrentMinuteMs();
   const verdict = useVerdict(measurement);
   const test = useAppSelector(selectLatestTest);
+  const predatesWaterChange = useAppSelector(selectRetestableId) === null;
   const { volume, volumeUnit, sanitizer } = measurement.settingsSnapshot;
   const dateText = `${measurement === test ? 'Tested' : 'Checked'} ${formatRelativeDateTime(measurement.createdAt, nowMs)}`;
 
@@ -89,7 +91,9 @@ function VerdictCard({ measurement }: { measurement: MeasurementRecord }): React
           band={test.lsiBand}
           caption={joinParts(
             formatLsiCaption(test.settingsSnapshot),
-            test !== measurement && formatRelativeDate(test.createdAt, nowMs),
+            predatesWaterChange
+              ? 'old water'
+              : test !== measurement && formatRelativeDate(test.createdAt, nowMs),
           )}
         />
       )}

@@ -59,6 +59,24 @@ it('starts the re-test without a question once it has ended', async () => {
   expectTexts('Re-test · Step 1 of 6');
 });
 
+it('still warns against an early re-test after it is stopped', async () => {
+  await startTimer();
+
+  await pressButtons('Stop', 'Stop timer', 'Done, re-test');
+
+  expectTexts('Your last dose is under 45 minutes old');
+});
+
+it('calls for no re-test at its end while a later addition is mixing', async () => {
+  await startTimer();
+  await advanceTime(40 * MINUTE_MS);
+  await pressButtons('Home', 'Care', /^Log an addition/, /^Baking soda/, 'Log it', 'Back', 'Back');
+
+  await advanceTime(5 * MINUTE_MS);
+
+  expectTexts('Let your last addition mix first');
+});
+
 it('re-renders only the dial on a tick', async () => {
   await startTimer({ values: LOW_SANITIZER_HIGH_PH });
   const texts = [

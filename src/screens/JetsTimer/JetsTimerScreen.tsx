@@ -67,7 +67,12 @@ function JetsTimer({
         <TimerWater isMoving={!hasEnded} hasBubbles={record.isAerationOn && !hasEnded} />
       </TimerDial>
       {hasEnded ? (
-        <Notice icon="bell" color="ok" title={nextAction} body="The water has had time to mix." />
+        <Notice
+          icon="bell"
+          color="ok"
+          title={nextAction}
+          body="The jets have run for 45 minutes."
+        />
       ) : (
         <Notice icon="bubbles" {...formatJetsInstruction(record)} />
       )}

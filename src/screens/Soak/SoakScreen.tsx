@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../routes/types';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import { recordSoak } from '../../store/care/careThunks';
 import { findSoakDoseBlocker, type SoakDoseBlocker } from '../../store/care/soakDoseBlocker';
+import { selectRecord } from '../../store/history/historySelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import { selectWaterState } from '../../store/water/waterState';
@@ -25,16 +26,25 @@ const BLOCKER_MESSAGES: Record<SoakDoseBlocker, string> = {
     "Sanitizer isn't safe to add at low pH, and this water has no pH reading from the last 7 days.",
   sanitizer_too_high:
     'Your last sanitizer reading was over 10 ppm, so the water may not need any more.',
+  sanitizer_added: 'What you added since your last reading may have taken sanitizer over 10 ppm.',
+  recent_soak_dose: 'You dosed for a soak in the last 2 hours, so the water may not need any more.',
 };
 
-export function SoakScreen({ navigation }: ScreenProps<'Soak'>): ReactElement {
+export function SoakScreen({ navigation, route }: ScreenProps<'Soak'>): ReactElement {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompact();
   const { launchTest, launchSheet } = useTestLauncher();
   const settings = useAppSelector(selectSettings);
   const water = useAppSelector(selectWaterState);
   const blocker = findSoakDoseBlocker(water, useCurrentMinuteMs());
-  const [load, setLoad] = useState({ batherCount: 2, durationMinutes: 30 });
+  const editedRecord = useAppSelector((state) =>
+    selectRecord(state, route.params?.recordId ?? null),
+  );
+  const editedSoak = editedRecord?.type === 'soak' ? editedRecord : undefined;
+  const [load, setLoad] = useState({
+    batherCount: editedSoak?.batherCount ?? 2,
+    durationMinutes: editedSoak?.durationMinutes ?? 30,
+  });
   const header = <ScreenHeader title="After a soak" onBack={navigation.goBack} />;
 
   const { lastPh } = water;
@@ -61,7 +71,9 @@ export function SoakScreen({ navigation }: ScreenProps<'Soak'>): ReactElement {
   }
 
   const openDose = (): void =>
-    openAboveHome(navigation, 'DosePlan', { recordId: dispatch(recordSoak(load, lastPh.value)) });
+    openAboveHome(navigation, 'DosePlan', {
+      recordId: dispatch(recordSoak(load, lastPh.value, editedSoak)),
+    });
 
   return (
     <Screen header={header} footer={<Button label="See dose" onPress={openDose} />}>

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatFixed, formatRange } from '../../formatting/numbers';
 import { formatReading, getReadingUnit, LEVEL_LABELS } from '../../formatting/readings';
-import { countReset } from '../../store/draft/draftSlice';
+import { countReset, isValuePrefilled } from '../../store/draft/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { colors } from '../../theme/colors';
 import { radii, spacing, useIsCompact } from '../../theme/layout';
@@ -18,12 +18,12 @@ import { selectStepValue, type WizardState } from './wizardState';
 
 /** The value of the current step: the only component that a drop tap re-renders. */
 export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
-  const { step, settings, isRetest } = wizard;
+  const { step, settings } = wizard;
   const dispatch = useAppDispatch();
   const isCompact = useIsCompact();
   const value = useAppSelector((state) => selectStepValue(state, step));
   const isPrefilled = useAppSelector(
-    ({ draft }) => isRetest && !draft?.confirmedSteps.includes(step),
+    ({ draft }) => draft !== null && isValuePrefilled(draft, step),
   );
 
   const isDropCount = isDropCountStep(step);

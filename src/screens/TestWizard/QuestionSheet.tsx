@@ -24,13 +24,6 @@ function formatQuestion(question: WizardQuestion, value: number, settings: Setti
   const answers = { confirmLabel: `I measured ${reading}`, rejectLabel: 'Test it now' };
 
   switch (question.kind) {
-    case 'stale_draft':
-      return {
-        title: 'Are these readings fresh?',
-        body: 'The water may have changed since you started this test. Doses from old readings can be wrong.',
-        confirmLabel: 'I just took them all',
-        rejectLabel: 'Go through them again',
-      };
     case 'zero_drops':
       return {
         title: 'Did it change color at once?',

@@ -9,6 +9,7 @@ import {
   HOUR_MS,
 } from '../../../test/builders';
 import {
+  advanceTime,
   chooseOption,
   expectNoText,
   expectTexts,
@@ -214,14 +215,33 @@ describe('a question', () => {
   });
 
   it.each([
-    ['Go through them again', 'Step 1 of 6'],
-    ['I just took them all', 'Results'],
-  ])('about readings from the day before leads from "%s" to %s', async (answer, expectedText) => {
+    ['Start again', 'Step 1 of 6'],
+    ['I just took them', 'Step 6 of 6'],
+  ])(
+    'on resuming a test from the day before leads from "%s" to %s',
+    async (answer, expectedText) => {
+      await resumeAtStep('cyanuricAcid', { createdAt: buildTimestamp(-DAY_MS) });
+
+      await pressButtons(answer);
+
+      expectTexts(expectedText);
+    },
+  );
+
+  it('about stale readings clears their counts when the test starts again', async () => {
     await resumeAtStep('cyanuricAcid', { createdAt: buildTimestamp(-DAY_MS) });
 
-    await pressButtons('Next', answer);
+    await pressButtons('Start again', 'Next');
 
-    expectTexts(expectedText);
+    expectCounter('0 drops');
+  });
+
+  it('about stale readings appears when they expire during the test', async () => {
+    await resumeAtStep('cyanuricAcid');
+
+    await advanceTime(DAY_MS);
+
+    expectTexts('Are these readings fresh?');
   });
 
   it("is not answered by Android's back button", async () => {
@@ -253,6 +273,14 @@ describe('a re-test', () => {
     await pressButtons('Count from 0');
 
     expectCounter('0 drops');
+  });
+
+  it("counts the first drop from 0, not from last time's count", async () => {
+    await startRetestAfterChlorine();
+
+    await stepValue('free chlorine', 3);
+
+    expectCounter('3 drops');
   });
 
   it('does not repeat the dose when Next is pressed without changing a value', async () => {

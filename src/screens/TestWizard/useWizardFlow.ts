@@ -4,19 +4,14 @@ import { useStore } from 'react-redux';
 import { getTestSteps, type TestStep } from '../../chemistry/testSteps';
 import { useRootNavigation } from '../../routes/navigation';
 import { useServices } from '../../services/ServicesContext';
-import { createTimestamp } from '../../storage/timestamps';
-import {
-  draftDiscarded,
-  draftRenewed,
-  stepConfirmed,
-  stepOpened,
-} from '../../store/draft/draftSlice';
-import { submitDraft, type SubmitProblem } from '../../store/draft/submitDraft';
+import { draftDiscarded, stepConfirmed, stepOpened } from '../../store/draft/draftSlice';
+import { submitDraft } from '../../store/draft/submitDraft';
+import type { UnconfirmedReading } from '../../store/draft/unconfirmedReading';
 import { useAppDispatch } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import { selectStepValue, type WizardState } from './wizardState';
 
-export type WizardQuestion = SubmitProblem | { kind: 'zero_drops'; step: TestStep };
+export type WizardQuestion = UnconfirmedReading | { kind: 'zero_drops'; step: TestStep };
 
 interface WizardFlow {
   question: WizardQuestion | null;
@@ -40,7 +35,7 @@ export function useWizardFlow({
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const navigation = useRootNavigation();
-  const { clock, haptics } = useServices();
+  const { haptics } = useServices();
   const [question, setQuestion] = useState<WizardQuestion | null>(null);
 
   const steps = isCorrection ? [step] : getTestSteps(type, settings);
@@ -59,7 +54,8 @@ export function useWizardFlow({
 
   function advanceWizard(): void {
     const problem = nextStep ? null : dispatch(submitDraft());
-    setQuestion(problem);
+    // `TestWizardScreen` asks about a stale draft.
+    setQuestion(problem?.kind === 'stale_draft' ? null : problem);
     if (nextStep) {
       dispatch(stepOpened(nextStep));
     } else if (problem) {
@@ -79,8 +75,7 @@ export function useWizardFlow({
   }
 
   function confirmQuestion(answered: WizardQuestion): void {
-    if (answered.kind === 'stale_draft') dispatch(draftRenewed(createTimestamp(clock.getNowMs())));
-    else dispatch(stepConfirmed(answered.step));
+    dispatch(stepConfirmed(answered.step));
     advanceWizard();
   }
 

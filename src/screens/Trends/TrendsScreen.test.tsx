@@ -1,11 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  buildPastTest,
-  buildSoak,
-  buildTest,
-  buildTimestamp,
-  DAY_MS,
-} from '../../../test/builders';
+import { buildPastTest, buildSoak, buildTest } from '../../../test/builders';
 import {
   chooseOption,
   expectTexts,

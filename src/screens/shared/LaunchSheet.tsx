@@ -4,11 +4,12 @@ import { CheckRow } from '../../components/CheckRow';
 import { Sheet } from '../../components/Sheet';
 import { formatAmount } from '../../formatting/amounts';
 import { CHEMICAL_NAMES } from '../../formatting/chemicals';
+import { MIXING_WARNING } from '../../formatting/jets';
 import type { Dose } from '../../storage/schemas/dose';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 
-export type LaunchQuestion = 'unfinished_test' | 'running_timer' | 'pending_doses';
+export type LaunchQuestion = 'unfinished_test' | 'running_timer' | 'recent_dose' | 'pending_doses';
 
 interface Props {
   question: LaunchQuestion;
@@ -52,10 +53,11 @@ export function LaunchSheet({
         />
       );
     case 'running_timer':
+    case 'recent_dose':
       return (
         <Sheet
-          title="The jets are still running"
-          body="Until the water has mixed, a test can read wrong and call for a dose you don't need."
+          title={question === 'running_timer' ? 'The jets are still running' : MIXING_WARNING.title}
+          body={MIXING_WARNING.body}
           onDismiss={onCancel}
           actions={
             <>

@@ -5,8 +5,9 @@ import type { Dose } from '../../storage/schemas/dose';
 import type { MeasurementRecord, PlanRecord } from '../../storage/schemas/records';
 import { startCorrection, startTest } from '../../store/draft/startDraft';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { getDoseQueue } from '../../store/plan/doseQueue';
+import { getDoseQueue, isUnresolvedDose } from '../../store/plan/doseQueue';
 import { resolvePendingDoses } from '../../store/plan/planThunks';
+import { useIsMixing } from '../../store/plan/useIsMixing';
 import { useActiveTimer } from '../../store/timer/useActiveTimer';
 import { LaunchSheet, type LaunchQuestion } from './LaunchSheet';
 
@@ -27,9 +28,8 @@ interface TestLauncher {
   launchSheet: ReactElement | undefined;
 }
 
-/** A test is the stated alternative to a second half, so choosing it already answers for that dose. */
 function getUnansweredDoses({ previousPlan }: LaunchRequest): Dose[] {
-  return previousPlan ? getDoseQueue(previousPlan).filter((dose) => !dose.isSecondHalf) : [];
+  return previousPlan ? getDoseQueue(previousPlan).filter(isUnresolvedDose) : [];
 }
 
 /** Opens the Test Wizard, after asking whichever questions the current state raises. */
@@ -38,6 +38,7 @@ export function useTestLauncher(): TestLauncher {
   const navigation = useRootNavigation();
   const hasDraft = useAppSelector((state) => state.draft !== null);
   const timer = useActiveTimer();
+  const isMixing = useIsMixing();
   const [pending, setPending] = useState<PendingLaunch | null>(null);
 
   function continueLaunch(launch: PendingLaunch, appliedDoseIds: string[] = []): void {
@@ -60,7 +61,10 @@ export function useTestLauncher(): TestLauncher {
   function launchTest(request: LaunchRequest): void {
     const questions: LaunchQuestion[] = [];
     if (hasDraft) questions.push('unfinished_test');
-    if (timer && !timer.hasEnded && request.type !== 'correction') questions.push('running_timer');
+    if (request.type !== 'correction') {
+      if (timer && !timer.hasEnded) questions.push('running_timer');
+      else if (isMixing) questions.push('recent_dose');
+    }
     if (getUnansweredDoses(request).length > 0) questions.push('pending_doses');
     continueLaunch({ request, questions });
   }

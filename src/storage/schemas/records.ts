@@ -116,7 +116,7 @@ export const historyRecordSchema = v.variant('type', [
 
 export type TestRecord = v.InferOutput<typeof testRecordSchema>;
 type QuickCheckRecord = v.InferOutput<typeof quickCheckRecordSchema>;
-type SoakRecord = v.InferOutput<typeof soakRecordSchema>;
+export type SoakRecord = v.InferOutput<typeof soakRecordSchema>;
 type AdditionRecord = v.InferOutput<typeof additionRecordSchema>;
 export type WaterChangeRecord = v.InferOutput<typeof waterChangeRecordSchema>;
 export type ImportedHistoryRecord = v.InferOutput<typeof importedRecordSchema>;

@@ -5,11 +5,16 @@ import type { DosePlan } from '../../chemistry/planDoses';
 import { calculateChange, type Chemical } from '../../chemistry/rateTable';
 import { DICHLOR_SWITCH_CYA_PPM } from '../../chemistry/waterLife';
 import type { Dose } from '../../storage/schemas/dose';
-import { isFreshFill, type WaterChangeRecord } from '../../storage/schemas/records';
+import {
+  isFreshFill,
+  type SoakRecord,
+  type WaterChangeRecord,
+} from '../../storage/schemas/records';
 import { createTimestamp } from '../../storage/timestamps';
 import { createId, createPlanFields, type RecordIdentity } from '../history/createRecord';
 import { selectNextTimestamp } from '../history/historySelectors';
 import { recordsSaved } from '../history/historySlice';
+import { updateRecord } from '../history/updateRecord';
 import { selectSettings, updateSettings } from '../settingsSlice';
 import { clearJetsTimer } from '../timer/timerThunks';
 import type { AppThunk, RootState } from '../types';
@@ -43,12 +48,16 @@ function createIdentity(state: RootState, nowMs: number, ageDays: number = 0): R
   return { id: createId(), createdAt, settingsSnapshot: selectSettings(state) };
 }
 
-/** Records a soak and returns its id. */
-export function recordSoak(load: BatherLoad, lastPh: number): AppThunk<string> {
+/** Records a soak and returns its id. It replaces `editedSoak`, which must have no applied dose. */
+export function recordSoak(
+  load: BatherLoad,
+  lastPh: number,
+  editedSoak?: SoakRecord,
+): AppThunk<string> {
   return (dispatch, getState, { clock }) => {
-    const identity = createIdentity(getState(), clock.getNowMs());
-    const plan = planSoak(load, lastPh, identity.settingsSnapshot);
-    dispatch(recordsSaved([{ type: 'soak', ...createPlanFields(identity, plan), ...load }]));
+    const identity = editedSoak ?? createIdentity(getState(), clock.getNowMs());
+    const fields = createPlanFields(identity, planSoak(load, lastPh, identity.settingsSnapshot));
+    dispatch(updateRecord({ type: 'soak', ...fields, ...load, note: editedSoak?.note ?? '' }));
     return identity.id;
   };
 }

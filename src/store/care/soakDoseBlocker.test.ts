@@ -1,5 +1,7 @@
 import {
+  applyAllDoses,
   buildQuickCheck,
+  buildSoak,
   buildTest,
   buildTimestamp,
   buildWaterChange,
@@ -7,7 +9,9 @@ import {
   MINUTE_MS,
   NOW_MS,
 } from '../../../test/builders';
-import { deriveWaterState } from '../water/waterState';
+import { openTestStore } from '../../../test/openTestStore';
+import { deriveWaterState, selectWaterState } from '../water/waterState';
+import { recordAddition } from './careThunks';
 import { findSoakDoseBlocker } from './soakDoseBlocker';
 
 describe('findSoakDoseBlocker', () => {
@@ -24,5 +28,37 @@ describe('findSoakDoseBlocker', () => {
     ['10.5 ppm', [buildQuickCheck({ values: { sanitizer: 21 } })], 'sanitizer_too_high'],
   ])('blocks the dose only when required, given %s', (_name, records, expectedBlocker) => {
     expect(findSoakDoseBlocker(deriveWaterState(records), NOW_MS)).toBe(expectedBlocker);
+  });
+
+  it.each([
+    ['allows', 60, null],
+    ['blocks', 100, 'sanitizer_added'],
+  ])(
+    '%s the dose after 4 ppm and %d mL of added chlorine',
+    async (_name, amountMl, expectedBlocker) => {
+      const store = await openTestStore({ records: [buildTest()] });
+
+      store.dispatch(recordAddition('liquid_chlorine', amountMl));
+
+      expect(findSoakDoseBlocker(selectWaterState(store.getState()), NOW_MS)).toBe(expectedBlocker);
+    },
+  );
+
+  it.each([
+    ['blocks', 119, 'recent_soak_dose'],
+    ['allows', 120, null],
+  ])(
+    '%s the dose %d minutes after that of another soak',
+    (_name, elapsedMinutes, expectedBlocker) => {
+      const water = deriveWaterState([applyAllDoses(buildSoak()), buildTest()]);
+
+      expect(findSoakDoseBlocker(water, NOW_MS + elapsedMinutes * MINUTE_MS)).toBe(expectedBlocker);
+    },
+  );
+
+  it('allows the dose once a quick check follows that of another soak', () => {
+    const water = deriveWaterState([buildQuickCheck(), applyAllDoses(buildSoak())]);
+
+    expect(findSoakDoseBlocker(water, NOW_MS)).toBeNull();
   });
 });

@@ -1,9 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Settings } from '../../chemistry/settings';
-import { getStepLimits, snapStepValue, type TestStep } from '../../chemistry/testSteps';
+import {
+  getStepLimits,
+  isDropCountStep,
+  snapStepValue,
+  type TestStep,
+} from '../../chemistry/testSteps';
 import type { Draft } from '../../storage/schemas/draft';
 import { recordsDeleted, recordsSaved } from '../history/historySlice';
 import { BLANK_VALUES } from './initialValues';
+
+/** Returns whether the value of `step` is still that of the test which `draft` re-tests. */
+export function isValuePrefilled(draft: Draft, step: TestStep): boolean {
+  return draft.parentSessionId !== null && !draft.confirmedSteps.includes(step);
+}
 
 function confirmStep(draft: Draft, step: TestStep): void {
   if (!draft.confirmedSteps.includes(step)) draft.confirmedSteps.push(step);
@@ -37,8 +47,12 @@ const draftSlice = createSlice({
     /** The payload is a signed number of increments. */
     valueStepped(draft, action: PayloadAction<number>) {
       if (!draft) return;
-      const { increment } = getStepLimits(draft.currentStep, draft.settingsSnapshot);
-      setCurrentValue(draft, draft.values[draft.currentStep] + action.payload * increment);
+      const step = draft.currentStep;
+      const { increment } = getStepLimits(step, draft.settingsSnapshot);
+      // Each increase is a drop of reagent, so the first one must not add to a prefilled count.
+      const isFirstDrop =
+        action.payload > 0 && isDropCountStep(step) && isValuePrefilled(draft, step);
+      setCurrentValue(draft, (isFirstDrop ? 0 : draft.values[step]) + action.payload * increment);
     },
     countReset(draft) {
       if (draft) setCurrentValue(draft, 0);

@@ -1,4 +1,5 @@
 import {
+  isDropCountStep,
   READING_FIELDS,
   TEST_STEPS,
   type TestStep,
@@ -44,20 +45,34 @@ export function startTest(type: TestType, parentId: string | null = null): AppTh
   };
 }
 
-/** A re-test value that equals that of `parent` may be an untouched prefill, so it is unconfirmed. */
-function listConfirmedSteps(record: MeasurementRecord, parent: TestRecord | undefined): TestStep[] {
-  return TEST_STEPS.filter((step) => {
-    if (step === 'ph') return record.isPhConfirmed;
-    if (record.type !== 'test') return true;
-    if (step === 'cyanuricAcid') return record.isCyaConfirmed;
-    return !parent || record[READING_FIELDS[step]] !== parent[READING_FIELDS[step]];
-  });
+/** Discards the values of the draft, and starts the same kind of test again. */
+export function restartTest(): AppThunk {
+  return (dispatch, getState) => {
+    const { draft } = getState();
+    if (draft) dispatch(startTest(draft.type, draft.parentSessionId));
+  };
 }
 
-/** Replaces any draft with one that edits the readings of `record`, opened at `step`. */
+/** A re-test value that equals that of `parent` may be an untouched prefill, so it is unconfirmed. */
+function isStepConfirmed(
+  record: MeasurementRecord,
+  step: TestStep,
+  parent: TestRecord | undefined,
+): boolean {
+  if (step === 'ph') return record.isPhConfirmed;
+  if (record.type !== 'test') return true;
+  if (step === 'cyanuricAcid') return record.isCyaConfirmed;
+  return !parent || record[READING_FIELDS[step]] !== parent[READING_FIELDS[step]];
+}
+
+/**
+ * Replaces any draft with one that edits the readings of `record`, opened at `step`. A drop count
+ * at `step` is confirmed, so that the keys adjust it instead of counting from 0.
+ */
 export function startCorrection(record: MeasurementRecord, step: TestStep): AppThunk {
   return (dispatch, getState) => {
     const parentSessionId = record.type === 'test' ? record.parentSessionId : null;
+    const parent = selectTest(getState(), parentSessionId);
     dispatch(
       draftStarted({
         id: record.id,
@@ -69,7 +84,11 @@ export function startCorrection(record: MeasurementRecord, step: TestStep): AppT
         settingsSnapshot: record.settingsSnapshot,
         currentStep: step,
         values: getRecordedValues(record, record.settingsSnapshot),
-        confirmedSteps: listConfirmedSteps(record, selectTest(getState(), parentSessionId)),
+        confirmedSteps: TEST_STEPS.filter(
+          (testStep) =>
+            (testStep === step && isDropCountStep(step)) ||
+            isStepConfirmed(record, testStep, parent),
+        ),
       }),
     );
   };

@@ -41,6 +41,15 @@ export function getAvailableAtMs(
   );
 }
 
+export function isDoseMixing(dose: Dose | undefined, nowMs: number): boolean {
+  return nowMs < addToAppliedTime(dose, JETS_DURATION_MS);
+}
+
+/** A test is the stated alternative to a second half, so starting one raises no question about it. */
+export function isUnresolvedDose(dose: Dose): boolean {
+  return isDosePending(dose) && !dose.isSecondHalf;
+}
+
 export function hasPendingRequiredDose(record: PlanRecord): boolean {
   return getDoseQueue(record).some((dose) => dose.isRequired);
 }

@@ -30,6 +30,12 @@ function openPlan(values = LOW_SANITIZER_HIGH_PH) {
   return openTestStore({ records: [buildTest({ id: 'test', values })] });
 }
 
+async function openAfterFirstHalf() {
+  const store = await openTestStore({ records: [buildSoak({ id: 'soak' })] });
+  store.dispatch(applyDose(store.getDose('liquid_chlorine')));
+  return store;
+}
+
 function listStatuses(store) {
   return store.getNewestRecord().doses.map(({ status }) => status);
 }
@@ -109,7 +115,38 @@ describe('undoDose', () => {
   });
 });
 
+describe('correctDoseAmount', () => {
+  // The full amount for this soak is 77.5 mL.
+  it.each([
+    ['keeps the second half after a smaller first half', 20, 39],
+    ['reduces the second half after a larger first half', 60, 18],
+    ['leaves no second half once the full amount is applied', 100, 0],
+  ])('%s', async (_name, firstAmountMl, expectedAmountMl) => {
+    const store = await openAfterFirstHalf();
+
+    store.dispatch(correctDoseAmount(store.getDose('liquid_chlorine'), firstAmountMl));
+
+    expect(store.getNewestRecord().doses[1].displayUnits.mL).toBe(expectedAmountMl);
+  });
+});
+
 describe('resolvePendingDoses', () => {
+  it('leaves the second half pending after an applied first half', async () => {
+    const store = await openAfterFirstHalf();
+
+    store.dispatch(resolvePendingDoses('soak', []));
+
+    expect(listStatuses(store)).toEqual(['applied', 'recommended']);
+  });
+
+  it('skips the second half with a first half that was not applied', async () => {
+    const store = await openTestStore({ records: [buildSoak({ id: 'soak' })] });
+
+    store.dispatch(resolvePendingDoses('soak', []));
+
+    expect(listStatuses(store)).toEqual(['skipped', 'skipped']);
+  });
+
   it('applies the listed doses, skips the other pending ones and leaves gated ones', async () => {
     const store = await openPlan(UNBALANCED);
 

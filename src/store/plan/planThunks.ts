@@ -1,3 +1,4 @@
+import { stageSecondHalf } from '../../chemistry/carePlans';
 import { isDosePending } from '../../chemistry/dose';
 import { isDoseApplied } from '../../storage/appliedAmount';
 import { hasExpired } from '../../storage/expiry';
@@ -9,6 +10,7 @@ import { selectPlanRecord } from '../history/historySelectors';
 import { updateRecord } from '../history/updateRecord';
 import { rewindJetsTimer, startJetsTimer } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
+import { isUnresolvedDose } from './doseQueue';
 
 function updateDoses(recordId: string, updateOneDose: (dose: Dose) => Dose): AppThunk {
   return (dispatch, getState) => {
@@ -42,6 +44,12 @@ export function skipDose(target: Dose): AppThunk {
   );
 }
 
+function revertDose(dose: Dose, target: Dose): Dose {
+  if (!isSameOrDependent(dose, target)) return dose;
+  const amounts = dose.id === target.id ? {} : stageSecondHalf(dose, target.stagedAmountBase);
+  return { ...dose, ...amounts, status: 'recommended', appliedAt: null, correctedAmountBase: null };
+}
+
 /**
  * Reverts an applied or skipped dose. It is then planned again, because the readings may have been
  * corrected since it was applied.
@@ -51,11 +59,7 @@ export function undoDose(target: Dose): AppThunk {
     const record = selectPlanRecord(getState(), target.sessionId);
     if (!record) return;
 
-    const doses = record.doses.map((dose): Dose =>
-      isSameOrDependent(dose, target)
-        ? { ...dose, status: 'recommended', appliedAt: null, correctedAmountBase: null }
-        : dose,
-    );
+    const doses = record.doses.map((dose) => revertDose(dose, target));
     const reverted = { ...record, doses };
     dispatch(updateRecord(isMeasurementRecord(reverted) ? recalculateDoses(reverted) : reverted));
 
@@ -67,8 +71,14 @@ export function setDoseUnavailable(dose: Dose, isUnavailable: boolean): AppThunk
   return updateDose(dose, { isUnavailable });
 }
 
-export function correctDoseAmount(dose: Dose, correctedAmountBase: number): AppThunk {
-  return updateDose(dose, { correctedAmountBase });
+/** Records the amount really applied. A second half that has not been applied allows for it. */
+export function correctDoseAmount(target: Dose, correctedAmountBase: number): AppThunk {
+  return updateDoses(target.sessionId, (dose) => {
+    if (dose.id === target.id) return { ...dose, correctedAmountBase };
+    return isSameOrDependent(dose, target)
+      ? { ...dose, ...stageSecondHalf(dose, correctedAmountBase) }
+      : dose;
+  });
 }
 
 export function startAeration(recordId: string): AppThunk {
@@ -81,11 +91,14 @@ export function startAeration(recordId: string): AppThunk {
   };
 }
 
-/** Records the pending doses in `appliedDoseIds` as applied, and the other pending ones as skipped. */
+/**
+ * Records the pending doses in `appliedDoseIds` as applied, and the other pending ones as skipped.
+ * After an applied first half, the second stays pending: the test may yet be abandoned.
+ */
 export function resolvePendingDoses(recordId: string, appliedDoseIds: string[]): AppThunk {
   return (dispatch, getState, { clock }) => {
     const record = selectPlanRecord(getState(), recordId);
-    if (!record?.doses.some(isDosePending)) return;
+    if (!record?.doses.some(isUnresolvedDose)) return;
 
     // The true time is unknown. While it may be recent, "now" keeps the interval between products.
     const nowMs = clock.getNowMs();
@@ -94,7 +107,9 @@ export function resolvePendingDoses(recordId: string, appliedDoseIds: string[]):
       : createTimestamp(nowMs);
     dispatch(
       updateDoses(recordId, (dose) => {
-        if (!isDosePending(dose)) return dose;
+        const followsSkippedHalf =
+          dose.isSecondHalf && isDosePending(dose) && appliedDoseIds.length === 0;
+        if (!isUnresolvedDose(dose) && !followsSkippedHalf) return dose;
         return appliedDoseIds.includes(dose.id)
           ? { ...dose, status: 'applied', appliedAt }
           : { ...dose, status: 'skipped' };

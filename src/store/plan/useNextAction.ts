@@ -1,8 +1,11 @@
 import { formatNextAction } from '../../formatting/jets';
 import type { PlanRecord } from '../../storage/schemas/records';
+import { useIsMixing } from './useIsMixing';
 import { usePlanLock } from './usePlanLock';
 
 /** Returns what to do once the timer of `record` has ended. */
 export function useNextAction(record: PlanRecord): string {
-  return formatNextAction(record, usePlanLock(record) !== null);
+  const isLocked = usePlanLock(record) !== null;
+  // A dose that was logged after the timer started is still mixing when the timer ends.
+  return useIsMixing() ? 'Let your last addition mix first' : formatNextAction(record, isLocked);
 }

@@ -31,6 +31,8 @@ it('resets everything at a fresh fill', () => {
     dichlorCyaPpm: 0,
     lastPh: null,
     lastSanitizerPpm: null,
+    addedSanitizerPpm: 0,
+    soakDosedAt: null,
     sanitizer: null,
   });
 });

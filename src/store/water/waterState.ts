@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isSanitizerDose } from '../../chemistry/dose';
+import { calculateChange } from '../../chemistry/rateTable';
 import type { Sanitizer } from '../../chemistry/settings';
 import { calculateDichlorCyaPpm } from '../../chemistry/waterLife';
 import { getAppliedAmountBase, isDoseApplied } from '../../storage/appliedAmount';
@@ -27,6 +28,10 @@ export interface WaterState {
   dichlorCyaPpm: number;
   lastPh: { value: number; createdAt: string } | null;
   lastSanitizerPpm: number | null;
+  /** The sanitizer applied since `lastSanitizerPpm`, apart from what replaced a soak's demand. */
+  addedSanitizerPpm: number;
+  /** When a soak was last dosed, unless sanitizer has been measured since. */
+  soakDosedAt: string | null;
   /** The first sanitizer that was measured in, or applied to, this water. */
   sanitizer: Sanitizer | null;
 }
@@ -40,6 +45,8 @@ const UNKNOWN_WATER: WaterState = {
   dichlorCyaPpm: 0,
   lastPh: null,
   lastSanitizerPpm: null,
+  addedSanitizerPpm: 0,
+  soakDosedAt: null,
   sanitizer: null,
 };
 
@@ -62,7 +69,11 @@ function applyWaterChange(water: WaterState, record: WaterChangeRecord): void {
 
 function applyReadings(water: WaterState, record: MeasurementRecord | ImportedHistoryRecord): void {
   if (record.ph !== null) water.lastPh = { value: record.ph, createdAt: record.createdAt };
-  water.lastSanitizerPpm = record.sanitizerPpm ?? water.lastSanitizerPpm;
+  if (record.sanitizerPpm !== null) {
+    water.lastSanitizerPpm = record.sanitizerPpm;
+    water.addedSanitizerPpm = 0;
+    water.soakDosedAt = null;
+  }
   if (record.type !== 'imported' && record.sanitizerPpm > 0) {
     water.sanitizer ??= record.settingsSnapshot.sanitizer;
   }
@@ -74,11 +85,19 @@ function applyReadings(water: WaterState, record: MeasurementRecord | ImportedHi
   }
 }
 
-function applyDoses(water: WaterState, { doses, settingsSnapshot }: PlanRecord): void {
+function applyDoses(water: WaterState, { type, doses, settingsSnapshot }: PlanRecord): void {
   for (const dose of doses) {
     if (!isDoseApplied(dose)) continue;
     if (isSanitizerDose(dose) || dose.chemical === 'sodium_bromide') {
       water.sanitizer ??= settingsSnapshot.sanitizer;
+    }
+    if (type === 'soak') water.soakDosedAt = dose.appliedAt;
+    else if (isSanitizerDose(dose)) {
+      water.addedSanitizerPpm += calculateChange(
+        dose.chemical,
+        getAppliedAmountBase(dose),
+        settingsSnapshot,
+      );
     }
     if (dose.chemical === 'dichlor') {
       water.dichlorCyaPpm += calculateDichlorCyaPpm(getAppliedAmountBase(dose), settingsSnapshot);

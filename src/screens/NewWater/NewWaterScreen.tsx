@@ -4,24 +4,28 @@ import { MessageCard } from '../../components/MessageCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StepsCard } from '../../components/StepsCard';
+import { formatRecordKind, formatRecordSummary } from '../../formatting/records';
 import type { ScreenProps } from '../../routes/types';
+import { isFreshFill } from '../../storage/schemas/records';
 import { selectPlanRecord } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
 import { getDoseQueue } from '../../store/plan/doseQueue';
 import { FollowUpActions } from '../shared/FollowUpActions';
 
 const BROMIDE_STEP =
-  'Add the *bromide reserve*, in two halves. No test reads it, so add it once per fill.';
+  'Add the *bromide reserve*, in two halves. No test reads it, so add it only once.';
 
-export function FreshFillScreen({
+/** The steps that follow a water change made today. */
+export function NewWaterScreen({
   navigation,
   route,
-}: ScreenProps<'FreshFill'>): ReactElement | null {
+}: ScreenProps<'NewWater'>): ReactElement | null {
   const record = useAppSelector((state) => selectPlanRecord(state, route.params.recordId));
   if (!record) return null;
 
+  const isFresh = isFreshFill(record);
   const steps = [
-    'Put in a clean filter, then start the *pump and heater*.',
+    `${isFresh ? 'Put in a clean filter, then start' : 'Start'} the *pump and heater*.`,
     ...(record.doses.length > 0 ? [BROMIDE_STEP] : []),
     'Run a *full test* and follow its dose plan.',
     'Wait for *Ready to soak* before anyone gets in.',
@@ -29,7 +33,7 @@ export function FreshFillScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title="Fresh fill" onBack={navigation.goBack} />}
+      header={<ScreenHeader title={formatRecordKind(record)} onBack={navigation.goBack} />}
       footer={
         getDoseQueue(record).length > 0 ? (
           <Button
@@ -43,8 +47,8 @@ export function FreshFillScreen({
     >
       <MessageCard
         icon="waves"
-        title="A fresh start"
-        body="Age, bathers, cyanuric acid and borates are back to zero."
+        title={isFresh ? 'A fresh start' : formatRecordSummary(record)}
+        body={`Age, bathers, cyanuric acid and borates are ${isFresh ? 'back to zero' : 'down by the same share'}.`}
       />
       <StepsCard steps={steps} />
     </Screen>
