@@ -34,8 +34,9 @@ export function createFieldValidator(entries: v.ObjectEntries): (input: unknown)
       const { success, output } = v.safeParse(schema, value);
       if (output !== value) {
         input[name] = output;
-      } else if (success && validValues.size < MAX_CACHED_VALUE_COUNT) {
-        validValues.add(value);
+      } else if (success) {
+        field.lastValidValue = value;
+        if (validValues.size < MAX_CACHED_VALUE_COUNT) validValues.add(value);
       }
       return success;
     });

@@ -6,23 +6,25 @@ interface RecordChanges {
   deletedIds: Set<string>;
 }
 
-/** Compares two histories by identity. Only the span between their common ends is indexed. */
-export function diffRecords(previous: HistoryRecord[], current: HistoryRecord[]): RecordChanges {
-  let startIndex = 0;
-  let previousEnd = previous.length;
-  let currentEnd = current.length;
-  while (startIndex < previousEnd && previous[startIndex] === current[startIndex]) startIndex += 1;
+/** Returns how many of the oldest records are identical in two histories. */
+export function countUnchangedOldest(previous: HistoryRecord[], current: HistoryRecord[]): number {
+  const maxCount = Math.min(previous.length, current.length);
+  let count = 0;
   while (
-    previousEnd > startIndex &&
-    currentEnd > startIndex &&
-    previous[previousEnd - 1] === current[currentEnd - 1]
+    count < maxCount &&
+    previous[previous.length - 1 - count] === current[current.length - 1 - count]
   ) {
-    previousEnd -= 1;
-    currentEnd -= 1;
+    count += 1;
   }
+  return count;
+}
 
-  const previousSpan = previous.slice(startIndex, previousEnd);
-  const currentSpan = current.slice(startIndex, currentEnd);
+/** Compares two histories by identity. Only the records from the oldest change on are indexed. */
+export function diffRecords(previous: HistoryRecord[], current: HistoryRecord[]): RecordChanges {
+  const unchangedCount = countUnchangedOldest(previous, current);
+  const previousSpan = previous.slice(0, previous.length - unchangedCount);
+  const currentSpan = current.slice(0, current.length - unchangedCount);
+
   const previousRecords = new Set(previousSpan);
   const deletedIds = new Set(previousSpan.map(({ id }) => id));
   currentSpan.forEach(({ id }) => deletedIds.delete(id));

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { createFieldValidator } from './createFieldValidator';
+import { createFieldValidator, isObject } from './createFieldValidator';
 import { parseItem } from './envelope';
-import { createLenientArraySchema } from './lenientArray';
 import type { StoredItems } from './readItems';
 import { doseSchema, type Dose } from './schemas/dose';
 import type { LoadProblem } from './types';
@@ -9,11 +8,12 @@ import type { LoadProblem } from './types';
 /** The content of a `doses` key. A record with no doses has no entry. */
 export type DosesByRecordId = Map<string, Dose[]>;
 
-const storedDoseSchema = v.custom<Dose>(createFieldValidator(doseSchema.entries));
+const dosesKeySchema = v.array(v.unknown());
+const isDose = createFieldValidator(doseSchema.entries) as (input: unknown) => input is Dose;
 
-const doseGroupsSchema = createLenientArraySchema(
-  v.object({ recordId: v.string(), doses: createLenientArraySchema(storedDoseSchema) }),
-);
+function isDoseGroup(input: unknown): input is { recordId: string; doses: unknown[] } {
+  return isObject(input) && typeof input.recordId === 'string' && Array.isArray(input.doses);
+}
 
 export function encodeDoses(dosesByRecordId: DosesByRecordId): unknown {
   return Array.from(dosesByRecordId, ([recordId, doses]) => ({ recordId, doses }));
@@ -24,14 +24,16 @@ export function decodeDoses(
   items: StoredItems,
   key: string,
 ): { dosesByRecordId: DosesByRecordId; problem: LoadProblem | null } {
-  const { data: groups, problem } = parseItem(items, key, doseGroupsSchema);
+  const { data, problem } = parseItem(items, key, dosesKeySchema);
+  const groups = data ?? [];
+  const validGroups = groups.filter(isDoseGroup);
+  let isCorrupt = validGroups.length < groups.length;
+
   const dosesByRecordId: DosesByRecordId = new Map();
-  for (const group of groups ?? []) {
-    if (group) {
-      const validDoses = group.doses.filter((dose) => dose !== null);
-      dosesByRecordId.set(group.recordId, validDoses);
-    }
+  for (const { recordId, doses } of validGroups) {
+    const validDoses = doses.filter(isDose);
+    isCorrupt ||= validDoses.length < doses.length;
+    dosesByRecordId.set(recordId, validDoses);
   }
-  const hasInvalidDose = groups?.some((group) => !group || group.doses.includes(null));
-  return { dosesByRecordId, problem: hasInvalidDose ? 'corrupt' : problem };
+  return { dosesByRecordId, problem: isCorrupt ? 'corrupt' : problem };
 }

@@ -78,8 +78,11 @@ export const selectRetests = createSelector(
   (records, recordId) => {
     const findRetests = (parentId: string): TestRecord[] =>
       records
-        .filter(isTestRecord)
-        .filter((test) => test.parentSessionId === parentId && test.id !== recordId)
+        .filter(
+          (record): record is TestRecord =>
+            record.type === 'test' && record.parentSessionId === parentId,
+        )
+        .filter(({ id }) => id !== recordId)
         .flatMap((retest) => [retest, ...findRetests(retest.id)]);
 
     return recordId === null ? [] : findRetests(recordId);

@@ -16,19 +16,28 @@ interface Deletion {
 
 export const recordsDeleted = createAction<Deletion>('history/recordsDeleted');
 
+function isNewestFirst(records: HistoryRecord[]): boolean {
+  return records.every(
+    (record, index) => compareNewestFirst(records[index - 1] ?? record, record) <= 0,
+  );
+}
+
 function upsertRecords(records: HistoryRecord[], savedRecords: HistoryRecord[]): HistoryRecord[] {
-  const unmatchedRecords = new Map(savedRecords.map((record) => [record.id, record]));
+  if (savedRecords.length === 0) return records;
+  const newRecordById = new Map(savedRecords.map((record) => [record.id, record]));
+  let hasRedatedRecord = false;
   const updatedRecords = records.map((record) => {
-    const replacement = unmatchedRecords.get(record.id);
-    if (replacement) unmatchedRecords.delete(record.id);
-    return replacement ?? record;
+    const replacement = newRecordById.get(record.id);
+    if (!replacement) return record;
+    newRecordById.delete(record.id);
+    hasRedatedRecord ||= replacement.createdAt !== record.createdAt;
+    return replacement;
   });
-  const mergedRecords = [...unmatchedRecords.values()].concat(updatedRecords);
+  const mergedRecords = [...newRecordById.values()].concat(updatedRecords);
 
   // Hermes sorts in O(n log n) even when the input is in order, as it is after a new test.
-  const isSorted = mergedRecords.every(
-    (record, index) => compareNewestFirst(mergedRecords[index - 1] ?? record, record) <= 0,
-  );
+  const isSorted =
+    !hasRedatedRecord && isNewestFirst(mergedRecords.slice(0, newRecordById.size + 1));
   return isSorted ? mergedRecords : mergedRecords.sort(compareNewestFirst);
 }
 

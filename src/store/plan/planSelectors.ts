@@ -1,18 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { Dose } from '../../storage/schemas/dose';
+import { createHistoryFold } from '../history/createHistoryFold';
 import { selectRecords } from '../history/historySelectors';
 import type { RootState } from '../types';
 
+function getLaterDose(first: Dose | undefined, second: Dose | undefined): Dose | undefined {
+  return (second?.appliedAt ?? '') > (first?.appliedAt ?? '') ? second : first;
+}
+
+const findLastAppliedDose = createHistoryFold<Dose | undefined>(undefined, (lastDose, { doses }) =>
+  doses.reduce(getLaterDose, lastDose),
+);
+
 export const selectLastAppliedDose = createSelector(
   [selectRecords, (state: RootState) => state.preferences.deletedDose],
-  (records, deletedDose) => {
-    let lastDose = deletedDose;
-    for (const record of records) {
-      for (const dose of record.doses) {
-        if ((dose.appliedAt ?? '') > (lastDose?.appliedAt ?? '')) lastDose = dose;
-      }
-    }
-    return lastDose;
-  },
+  (records, deletedDose) => getLaterDose(deletedDose, findLastAppliedDose(records)),
 );
 
 export const selectLatestWaterChange = createSelector([selectRecords], (records) =>

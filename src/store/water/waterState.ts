@@ -13,6 +13,7 @@ import {
   type WaterChangeRecord,
 } from '../../storage/schemas/records';
 import { parseTimestamp } from '../../storage/timestamps';
+import { createHistoryFold } from '../history/createHistoryFold';
 import { selectRecords } from '../history/historySelectors';
 
 /** What is known of the water now in the spa. It is derived from the history and never stored. */
@@ -105,21 +106,23 @@ function applyDoses(water: WaterState, { type, doses, settingsSnapshot }: PlanRe
   }
 }
 
+function applyRecord(previousWater: WaterState, record: HistoryRecord): WaterState {
+  const water = { ...previousWater };
+  if (record.type === 'water_change') applyWaterChange(water, record);
+  else if (record.type === 'soak') water.batherCount += record.batherCount;
+  else if (record.type === 'addition') water.boratePpm = record.boratePpm ?? water.boratePpm;
+  else applyReadings(water, record);
+
+  if (record.type !== 'imported') applyDoses(water, record);
+  return water;
+}
+
+const replayRecords = createHistoryFold(UNKNOWN_WATER, applyRecord);
+
 /** Replays the records since the last fresh fill. `records` is newest first. */
 export function deriveWaterState(records: HistoryRecord[]): WaterState {
   const fillIndex = records.findIndex(isFreshFill);
-  const recordsSinceFill = records.slice(0, fillIndex === -1 ? records.length : fillIndex + 1);
-
-  const water = { ...UNKNOWN_WATER };
-  for (const record of recordsSinceFill.reverse()) {
-    if (record.type === 'water_change') applyWaterChange(water, record);
-    else if (record.type === 'soak') water.batherCount += record.batherCount;
-    else if (record.type === 'addition') water.boratePpm = record.boratePpm ?? water.boratePpm;
-    else applyReadings(water, record);
-
-    if (record.type !== 'imported') applyDoses(water, record);
-  }
-  return water;
+  return replayRecords(fillIndex === -1 ? records : records.slice(0, fillIndex + 1));
 }
 
 export const selectWaterState = createSelector([selectRecords], deriveWaterState);
