@@ -16,28 +16,27 @@ export function createFieldValidator(entries: v.ObjectEntries): (input: unknown)
   const fields = Object.entries(entries).map(([name, schema]) => ({
     name,
     schema,
+    defaultValue: v.getDefault(schema),
     validValues: new Set<unknown>(),
     // Most fields repeat the previous record's value. NaN equals nothing.
     lastValidValue: NaN as unknown,
   }));
 
-  return (input) =>
-    isObject(input) &&
-    fields.every((field) => {
-      const { name, schema, validValues } = field;
-      const value = input[name];
-      if (value === field.lastValidValue) return true;
-      if (validValues.has(value)) {
+  return (input) => {
+    if (!isObject(input)) return false;
+    for (const field of fields) {
+      const value = input[field.name];
+      if (value === field.lastValidValue) continue;
+      if (value === undefined && field.defaultValue !== undefined) {
+        input[field.name] = field.defaultValue;
+      } else if (isObject(value)) {
+        if (!v.is(field.schema, value)) return false;
+      } else {
+        if (!field.validValues.has(value) && !v.is(field.schema, value)) return false;
+        if (field.validValues.size < MAX_CACHED_VALUE_COUNT) field.validValues.add(value);
         field.lastValidValue = value;
-        return true;
       }
-      const { success, output } = v.safeParse(schema, value);
-      if (output !== value) {
-        input[name] = output;
-      } else if (success) {
-        field.lastValidValue = value;
-        if (validValues.size < MAX_CACHED_VALUE_COUNT) validValues.add(value);
-      }
-      return success;
-    });
+    }
+    return true;
+  };
 }
