@@ -32,7 +32,7 @@ function typeNote(text: string): StateOpener {
 /** The states of the Vault, Session Detail and Care. */
 export const HISTORY_STATES: Record<string, StateOpener> = {
   'vault-empty': openHistory([], 'Vault'),
-  'vault-list': openSample('Vault'),
+  'vault-list': openSample('Vault', (app) => app.expectText('December 2026')),
   'vault-swiped': openSample('Vault', swipeParentRow),
   'vault-delete': openSample('Vault', /Soak/, 'Delete'),
   'vault-delete-retests': openSample('Vault', PARENT_ROW, 'Delete'),
@@ -138,6 +138,7 @@ export const HISTORY_STATES: Record<string, StateOpener> = {
     'I changed the water',
     'Save',
   ),
+  'care-reminders-off': openSample('Care', /Reminders/),
   'care-reminders': openSample(
     'Care',
     /Reminders/,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { applyOpacity, colors, type ColorName } from '../theme/colors';
-import { radii, useIsCompact } from '../theme/layout';
+import { radii, useIsCompact, useIsLarge } from '../theme/layout';
 import { Icon, type IconName } from './Icon';
 
 /** A large icon inside concentric rings: the illustration of a `HeroCard`. */
@@ -12,7 +12,8 @@ export function Emblem({
   icon: IconName;
   color?: ColorName;
 }): ReactElement {
-  const ringWidth = useIsCompact() ? 10 : 15;
+  const regularRingWidth = useIsLarge() ? 22 : 15;
+  const ringWidth = useIsCompact() ? 10 : regularRingWidth;
   const getRingStyle = (opacity: number, padding: number): ViewStyle => ({
     padding,
     borderRadius: radii.pill,

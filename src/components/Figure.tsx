@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { useIsCompact } from '../theme/layout';
+import { useFigureVariant, useIsCompact } from '../theme/layout';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Row } from './Row';
@@ -16,9 +16,10 @@ interface Props {
 /** A large number followed by what it counts. */
 export function Figure({ value, label, color }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const figureVariant = useFigureVariant();
   return (
     <Row accessible gap="sm" style={styles.figure}>
-      <AppText variant={isCompact ? 'figure' : 'score'} color={color}>
+      <AppText variant={figureVariant} color={color}>
         {value}
       </AppText>
       <AppText variant={isCompact ? 'bodyStrong' : 'heading'}>{label}</AppText>

@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Waves } from './Waves';
 
+/** A longer title gets a narrower column, which gives its two lines similar lengths. */
+const MAX_SINGLE_LINE_TITLE_LENGTH = 25;
+
 interface Props {
   illustration: ReactNode;
   title: string;
@@ -15,15 +18,21 @@ interface Props {
 
 /** Fills the free height of a screen with one message, as for an empty or finished state. */
 export function HeroCard({ illustration, title, body, color }: Props): ReactElement {
-  const waveHeight = useIsCompact() ? 48 : 120;
+  const isCompact = useIsCompact();
+  const waveHeight = isCompact ? 48 : 120;
   return (
     <Card style={[styles.card, { paddingBottom: waveHeight * 0.9 }]}>
       <Waves color={color} height={waveHeight} />
       {illustration}
-      <AppText role="heading" variant="subtitle" isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'subtitle'}
+        isCentered
+        style={[styles.title, title.length > MAX_SINGLE_LINE_TITLE_LENGTH && styles.wrappedTitle]}
+      >
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered>
+      <AppText color="textSecondary" isCentered style={styles.body}>
         {body}
       </AppText>
     </Card>
@@ -32,5 +41,7 @@ export function HeroCard({ illustration, title, body, color }: Props): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  title: { maxWidth: 290, marginTop: spacing.sm },
+  title: { marginTop: spacing.sm },
+  wrappedTitle: { maxWidth: 250 },
+  body: { maxWidth: 286 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LsiBand } from '../chemistry/saturationIndex';
 import { BAND_LABELS, formatLsi } from '../formatting/readings';
 import { bandColorNames, colors } from '../theme/colors';
-import { radii, useIsCompact } from '../theme/layout';
+import { radii, useFigureVariant } from '../theme/layout';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Row } from './Row';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function IndexScore({ lsi, band, caption }: Props): ReactElement {
-  const scoreVariant = useIsCompact() ? 'figure' : 'score';
+  const scoreVariant = useFigureVariant();
   return (
     <View>
       <AppText variant="caption">{caption}</AppText>

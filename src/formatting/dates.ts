@@ -10,6 +10,11 @@ export function formatTime(instant: Instant): string {
   return format(instant, 'h:mm a');
 }
 
+/** "6 PM" */
+export function formatHour(instant: Instant): string {
+  return format(instant, 'h a');
+}
+
 /** "Jan 6" */
 export function formatMonthDay(instant: Instant): string {
   return format(instant, 'MMM d');

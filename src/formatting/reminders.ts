@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import type { ReminderId } from '../storage/schemas/preferences';
-import { formatDate } from './dates';
+import { formatDate, formatHour } from './dates';
 import type { Message } from './text';
 
 export const REMINDER_MESSAGES: Record<ReminderId, Message> = {
@@ -10,9 +10,14 @@ export const REMINDER_MESSAGES: Record<ReminderId, Message> = {
   drain: { title: 'Drain the spa', body: 'The water is due for a change.' },
 };
 
-/** "today, 6 PM", "on Wednesday, 6 PM" or "on Mar 7, 6 PM" */
-export function formatReminderTime(timestampMs: number, nowMs: number): string {
+/** "today", "on Wednesday" or "on Mar 7" */
+export function formatReminderDay(timestampMs: number, nowMs: number): string {
   const dayCount = differenceInCalendarDays(timestampMs, nowMs);
-  const day = dayCount < 7 ? format(timestampMs, 'EEEE') : formatDate(timestampMs, nowMs);
-  return `${dayCount === 0 ? 'today' : `on ${day}`}, ${format(timestampMs, 'h a')}`;
+  if (dayCount === 0) return 'today';
+  return `on ${dayCount < 7 ? format(timestampMs, 'EEEE') : formatDate(timestampMs, nowMs)}`;
+}
+
+/** "on Wednesday, 6 PM" */
+export function formatReminderTime(timestampMs: number, nowMs: number): string {
+  return `${formatReminderDay(timestampMs, nowMs)}, ${formatHour(timestampMs)}`;
 }

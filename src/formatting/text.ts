@@ -15,3 +15,10 @@ export function joinParts(...parts: (string | false | null)[]): string {
 export function lowercaseFirst(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
 }
+
+/** Replaces the spaces inside each quantity with no-break spaces, so that it never wraps. */
+export function keepQuantitiesWhole(text: string): string {
+  return text.replace(/pH \d|[\d¼½¾] (fl oz|mL|ppm|tsp|gal|g|L)\b/g, (quantity) =>
+    quantity.replace(/ /g, '\u00a0'),
+  );
+}

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import type { TextVariant } from './typography';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 
@@ -21,6 +22,20 @@ const COMPACT_WINDOW = { width: 360, height: 680 };
 export function useIsCompact(): boolean {
   const { width, height, fontScale } = useWindowDimensions();
   return width / fontScale < COMPACT_WINDOW.width || height < COMPACT_WINDOW.height;
+}
+
+const LARGE_WINDOW = { width: 600, height: 960 };
+
+/** Returns whether the window is that of an upright tablet, so that figures and pictures grow. */
+export function useIsLarge(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= LARGE_WINDOW.width && height >= LARGE_WINDOW.height;
+}
+
+/** Returns the text variant of a screen's main number. */
+export function useFigureVariant(): TextVariant {
+  const regularVariant = useIsLarge() ? 'counter' : 'score';
+  return useIsCompact() ? 'figure' : regularVariant;
 }
 
 /** Returns the width inside the margins of `contentColumn`. */

@@ -44,11 +44,11 @@ export function InactiveDoseCard({ dose, volumeUnit, isReadOnly }: Props): React
       )}
       {!isReadOnly && dose.status === 'applied' && (
         <Row gap="sm">
-          <Button label="Undo" variant="secondary" flex={1} onPress={() => setOpenSheet('undo')} />
+          <Button label="Undo" variant="secondary" flex={2} onPress={() => setOpenSheet('undo')} />
           <Button
             label="Change amount"
             variant="secondary"
-            flex={2}
+            flex={5}
             onPress={() => setOpenSheet('amount')}
           />
         </Row>

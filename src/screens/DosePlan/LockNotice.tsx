@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { MessageCard } from '../../components/MessageCard';
 import { Notice } from '../../components/Notice';
 import type { PlanRecord } from '../../storage/schemas/records';
-import { hasStartedTreatment } from '../../store/plan/doseQueue';
+import { hasStartedTreatment, isPlanFinished } from '../../store/plan/doseQueue';
 import type { PlanLock } from '../../store/plan/planLock';
+import { useIsCompact } from '../../theme/layout';
 
 const LOCK_MESSAGES: Record<PlanLock, string> = {
   test: 'There is a newer test.',
@@ -31,9 +33,16 @@ function formatLock(lock: PlanLock, record: PlanRecord): string {
     : 'Its amounts were for your old volume. Delete this water change in the Vault, then record it again.';
 }
 
-export function LockNotice({ lock, record }: { lock: PlanLock; record: PlanRecord }): ReactElement {
+interface Props {
+  lock: PlanLock;
+  record: PlanRecord;
+}
+
+/** Takes the height that a read-only plan leaves free, unless the summary of a finished one does. */
+export function LockNotice({ lock, record }: Props): ReactElement {
+  const Container = useIsCompact() || isPlanFinished(record) ? Notice : MessageCard;
   return (
-    <Notice
+    <Container
       icon="lock"
       color="textSecondary"
       title="This plan is closed"

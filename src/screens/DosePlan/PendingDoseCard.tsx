@@ -1,7 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { getFullDisplayUnits } from '../../chemistry/dose';
-import { isAcid } from '../../chemistry/rateTable';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card, cardStyles } from '../../components/Card';
@@ -9,24 +6,20 @@ import { Countdown } from '../../components/Countdown';
 import { DoseHeader } from '../../components/DoseHeader';
 import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import {
-  formatDualAmount,
-  formatPrimaryAmount,
-  formatSecondaryAmount,
-} from '../../formatting/amounts';
-import { CHEMICAL_NAMES, formatStrength, HANDLING_INSTRUCTIONS } from '../../formatting/chemicals';
-import { formatDoseLimit, formatDoseTarget, formatExpectedReading } from '../../formatting/doses';
+import { formatPrimaryAmount, formatSecondaryAmount } from '../../formatting/amounts';
+import { CHEMICAL_NAMES, HANDLING_INSTRUCTIONS } from '../../formatting/chemicals';
+import { formatDoseTarget } from '../../formatting/doses';
 import { formatJetsInstruction } from '../../formatting/jets';
-import { formatFixed, formatPercent } from '../../formatting/numbers';
-import { formatVolume } from '../../formatting/readings';
+import { formatPercent } from '../../formatting/numbers';
 import { lowercaseFirst } from '../../formatting/text';
 import type { Dose } from '../../storage/schemas/dose';
 import type { PlanRecord } from '../../storage/schemas/records';
 import { useDoseAvailability } from '../../store/plan/useDoseAvailability';
 import type { ColorName } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
+import { useIsCompact } from '../../theme/layout';
 import { AmountPanel } from './AmountPanel';
 import { DoseActions, type DosePhase } from './DoseActions';
+import { DoseDetails } from './DoseDetails';
 import { MeasureIllustration } from './MeasureIllustration';
 
 interface Props {
@@ -42,7 +35,9 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
   const { volumeUnit } = record.settingsSnapshot;
   const name = CHEMICAL_NAMES[dose.chemical];
   const shareText = formatPercent(dose.stagedAmountBase / dose.fullAmountBase);
-  const limitText = formatDoseLimit(dose, volumeUnit);
+  // On a small screen the details follow the buttons, which they would push out of view.
+  const isCompact = useIsCompact();
+  const details = <DoseDetails dose={dose} record={record} />;
 
   let phase: DosePhase = isAvailable ? 'active' : 'waiting';
   if (precedingDose) phase = 'queued';
@@ -84,16 +79,7 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
         illustration={<MeasureIllustration units={dose.displayUnits} volumeUnit={volumeUnit} />}
         isMuted={!isActive}
       />
-      <View style={styles.figures}>
-        <Row isSpread>
-          <AppText variant="caption">
-            Full {formatDualAmount(getFullDisplayUnits(dose), volumeUnit)}
-          </AppText>
-          <AppText variant="caption">{formatExpectedReading(dose)}</AppText>
-        </Row>
-        <AppText variant="caption">{formatAssumptions(dose, record)}</AppText>
-        {limitText !== null && <AppText variant="caption">{limitText}</AppText>}
-      </View>
+      {!isCompact && details}
       {isActive && (
         <>
           <AppText>{HANDLING_INSTRUCTIONS[dose.chemical]}</AppText>
@@ -103,20 +89,9 @@ export function PendingDoseCard({ dose, record, stepNumber, precedingDose }: Pro
         </>
       )}
       <DoseActions dose={dose} phase={phase} />
+      {isCompact && details}
     </Card>
   );
-}
-
-/** States what the amount relies on, so that the owner can spot a wrong setting or reading. */
-function formatAssumptions({ chemical }: Dose, record: PlanRecord): string {
-  const settings = record.settingsSnapshot;
-  const strength = formatStrength(chemical, settings);
-  const product = strength === null ? '' : ` with ${strength}`;
-  const readings =
-    isAcid(chemical) && record.type === 'test'
-      ? `, at alkalinity ${record.taPpm} and pH ${formatFixed(record.ph, 1)}`
-      : '';
-  return `For ${formatVolume(settings.volume, settings.volumeUnit)}${product}${readings}. The label comes first.`;
 }
 
 function IconLine({
@@ -137,7 +112,3 @@ function IconLine({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { gap: spacing.xs },
-});

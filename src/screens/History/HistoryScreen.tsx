@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { MessageCard } from '../../components/MessageCard';
 import type { HistoryRecord } from '../../storage/schemas/records';
 import { selectRecords } from '../../store/history/historySelectors';
 import { useAppSelector } from '../../store/hooks';
 import { contentColumn, spacing } from '../../theme/layout';
 import { DeleteSheet } from '../shared/DeleteSheet';
+import { EmptyHistory } from './EmptyHistory';
 import { HistoryItem } from './HistoryItem';
 
 export function HistoryScreen(): ReactElement {
@@ -23,13 +23,7 @@ export function HistoryScreen(): ReactElement {
             onDelete={setRecordToDelete}
           />
         )}
-        ListEmptyComponent={
-          <MessageCard
-            icon="history"
-            title="Nothing here yet"
-            body="Every test you finish is saved here, on this phone."
-          />
-        }
+        ListEmptyComponent={EmptyHistory}
         // A swipeable row is slow to mount, so small batches keep the first frame and scrolling quick.
         initialNumToRender={4}
         maxToRenderPerBatch={4}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
@@ -14,7 +13,7 @@ import { radii, spacing, targetSizes, useIsCompact } from '../../theme/layout';
 import { maxFontScales } from '../../theme/typography';
 import { DichlorNotice } from '../shared/DichlorNotice';
 import { FutureDateNotice } from '../shared/FutureDateNotice';
-import { useTestLauncher } from '../shared/useTestLauncher';
+import { StartTestButton } from '../shared/StartTestButton';
 import { ActivityRows } from './ActivityRows';
 import { ReadingTiles } from './ReadingTiles';
 import { StatusCard } from './StatusCard';
@@ -76,16 +75,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <ReadingTiles />
       <WaterAgeRow />
     </Screen>
-  );
-}
-
-function StartTestButton(): ReactElement {
-  const { launchTest, launchSheet } = useTestLauncher();
-  return (
-    <>
-      <Button label="Start Test" icon="drop" onPress={() => launchTest({ type: 'test' })} />
-      {launchSheet}
-    </>
   );
 }
 

@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -8,7 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatJetsInstruction } from '../../formatting/jets';
 import { useCloseWhenMissing, useRootNavigation } from '../../routes/navigation';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { getDoseQueue } from '../../store/plan/doseQueue';
 import { useNextAction } from '../../store/plan/useNextAction';
 import { usePlanLock } from '../../store/plan/usePlanLock';
@@ -17,7 +19,7 @@ import { useActiveTimer, type ActiveTimer } from '../../store/timer/useActiveTim
 import { FollowUpActions } from '../shared/FollowUpActions';
 import { AppliedDosesCard } from './AppliedDosesCard';
 import { NextDoseRow } from './NextDoseRow';
-import { NotificationStatusLine } from './NotificationStatusLine';
+import { NotificationProblemRow } from './NotificationProblemRow';
 import { TimerDial } from './TimerDial';
 import { TimerWater } from './TimerWater';
 
@@ -36,6 +38,7 @@ function JetsTimer({
   const navigation = useRootNavigation();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
   const [nextDose] = usePlanLock(record) === null ? getDoseQueue(record) : [];
+  const isAlertScheduled = useAppSelector((state) => state.notificationStatus.timer === 'exact');
   const nextAction = useNextAction(record);
   const stopTimer = (): void => dispatch(stopJetsTimer());
   useAnnouncement(hasEnded ? `Jets timer finished. ${nextAction}.` : null);
@@ -63,9 +66,12 @@ function JetsTimer({
         />
       }
     >
-      <TimerDial endsAtMs={endsAtMs} endLabel={record.type === 'test' ? 'Re-test at' : 'Ends at'}>
-        <TimerWater isMoving={!hasEnded} hasBubbles={record.isAerationOn && !hasEnded} />
-      </TimerDial>
+      <View style={styles.dialArea}>
+        <TimerDial endsAtMs={endsAtMs} endLabel={record.type === 'test' ? 'Re-test at' : 'Ends at'}>
+          <TimerWater isMoving={!hasEnded} hasBubbles={record.isAerationOn && !hasEnded} />
+        </TimerDial>
+      </View>
+      {!hasEnded && <NotificationProblemRow />}
       {hasEnded ? (
         <Notice
           icon="bell"
@@ -78,7 +84,11 @@ function JetsTimer({
       )}
       {nextDose && <NextDoseRow dose={nextDose} record={record} />}
       <AppliedDosesCard record={record} />
-      {!hasEnded && <NotificationStatusLine />}
+      {!hasEnded && isAlertScheduled && (
+        <AppText variant="caption" isCentered>
+          You can lock your phone. We'll tell you when it's time.
+        </AppText>
+      )}
       {isConfirmingStop && (
         <ConfirmSheet
           title="Stop the timer?"
@@ -92,3 +102,7 @@ function JetsTimer({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  dialArea: { flexGrow: 1, justifyContent: 'center' },
+});

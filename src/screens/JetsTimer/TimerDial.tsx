@@ -7,11 +7,17 @@ import { formatCountdown, formatTime, getRemainingSeconds } from '../../formatti
 import { formatCount } from '../../formatting/numbers';
 import { useClockSelector } from '../../services/clockHooks';
 import { colors } from '../../theme/colors';
-import { radii, spacing, useContentWidth, useIsCompact } from '../../theme/layout';
+import {
+  radii,
+  spacing,
+  useContentWidth,
+  useFigureVariant,
+  useIsCompact,
+  useIsLarge,
+} from '../../theme/layout';
 import { maxFontScales } from '../../theme/typography';
 
 const RING_WIDTH = 12;
-const WINDOW_HEIGHT_FRACTION = 0.36;
 
 interface Props {
   endsAtMs: number;
@@ -23,13 +29,15 @@ interface Props {
 
 export function TimerDial({ endsAtMs, endLabel, children }: Props): ReactElement {
   const isCompact = useIsCompact();
+  const figureVariant = useFigureVariant();
+  const heightFraction = useIsLarge() ? 0.46 : 0.36;
   const contentWidth = useContentWidth();
   const windowHeight = useWindowDimensions().height;
   const remainingSeconds = useClockSelector((nowMs) => getRemainingSeconds(endsAtMs, nowMs));
   const hasEnded = remainingSeconds === 0;
   const caption = `${hasEnded ? 'Ended at' : endLabel} ${formatTime(endsAtMs)}`;
 
-  const size = Math.min(contentWidth, Math.round(windowHeight * WINDOW_HEIGHT_FRACTION));
+  const size = Math.min(contentWidth, Math.round(windowHeight * heightFraction));
   const radius = (size - RING_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const arcFraction = hasEnded ? 1 : (remainingSeconds * 1000) / JETS_DURATION_MS;
@@ -55,7 +63,7 @@ export function TimerDial({ endsAtMs, endLabel, children }: Props): ReactElement
       </View>
       <View style={styles.face}>
         {children}
-        <AppText variant={isCompact ? 'figure' : 'score'} isNumeric>
+        <AppText variant={figureVariant} isNumeric>
           {formatCountdown(remainingSeconds)}
         </AppText>
         <AppText

@@ -38,7 +38,7 @@ it('schedules a weekly reminder on the chosen day and hour', async () => {
   await stepValue('filter day', 3);
   await stepValue('hour', 1);
 
-  expectTexts('Next on Wednesday, 7 PM');
+  expectTexts('Due on Wednesday, 7 PM');
   expect([...notifications.reminders.values()]).toMatchObject([
     { title: 'Clean the filter', timestampMs: new Date(2027, 0, 13, 19).getTime(), isWeekly: true },
   ]);
@@ -82,7 +82,7 @@ it('says that notifications are off, and schedules once they are allowed', async
   notifications.status = 'exact';
   await returnToForeground();
 
-  expectTexts('Next today, 6 PM');
+  expectTexts('Due today, 6 PM');
   expect(notifications.reminders.size).toBe(1);
 });
 

@@ -4,16 +4,23 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
 import { Field } from '../../components/Field';
+import { FigureCard } from '../../components/Figure';
 import { ListRow } from '../../components/ListRow';
+import { MessageCard } from '../../components/MessageCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Stepper } from '../../components/Stepper';
-import { formatReminderTime, REMINDER_MESSAGES } from '../../formatting/reminders';
+import { formatHour } from '../../formatting/dates';
+import {
+  formatReminderDay,
+  formatReminderTime,
+  REMINDER_MESSAGES,
+} from '../../formatting/reminders';
+import { lowercaseFirst } from '../../formatting/text';
 import type { ScreenProps } from '../../routes/types';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import { useServices } from '../../services/ServicesContext';
-import type { ReminderSettings } from '../../storage/schemas/preferences';
-import type { ReminderId } from '../../storage/schemas/preferences';
+import type { ReminderId, ReminderSettings } from '../../storage/schemas/preferences';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { remindersChanged } from '../../store/preferencesSlice';
 import {
@@ -35,6 +42,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
   const nowMs = useCurrentMinuteMs();
   const reminders = useAppSelector(selectReminderSettings);
   const plannedReminders = usePlannedReminders();
+  const [nextReminder] = plannedReminders;
   const isAnyEnabled =
     reminders.isDrainEnabled || WEEKLY_REMINDERS.some(({ field }) => reminders[field] !== null);
 
@@ -45,7 +53,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
 
   function formatNextTime(id: ReminderId): string | undefined {
     const reminder = plannedReminders.find((planned) => planned.id === id);
-    return reminder && `Next ${formatReminderTime(reminder.timestampMs, nowMs)}`;
+    return reminder && `Due ${formatReminderTime(reminder.timestampMs, nowMs)}`;
   }
 
   return (
@@ -101,6 +109,19 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
           />
         </Card>
       </Field>
+      {nextReminder ? (
+        <FigureCard
+          caption={`Next: ${lowercaseFirst(REMINDER_MESSAGES[nextReminder.id].title)}`}
+          value={formatHour(nextReminder.timestampMs)}
+          label={formatReminderDay(nextReminder.timestampMs, nowMs)}
+        />
+      ) : (
+        <MessageCard
+          icon="bell"
+          title="Nothing scheduled"
+          body="Your next reminder will show here."
+        />
+      )}
     </Screen>
   );
 }

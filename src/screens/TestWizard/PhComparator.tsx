@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { useAppSelector } from '../../store/hooks';
 import { colors, phenolRedColors } from '../../theme/colors';
-import { radii, spacing, useIsCompact } from '../../theme/layout';
+import { radii, spacing, useIsCompact, useIsLarge } from '../../theme/layout';
 import { selectStepValue } from './wizardState';
 
 const FIRST_SWATCH_PH = 6.8;
@@ -13,6 +13,8 @@ const SWATCHES_PER_PH_UNIT = 10;
 /** The color scale, and what to enter for a color beyond the kit's range of 7.0 to 8.0. */
 export function PhComparator(): ReactElement {
   const isCompact = useIsCompact();
+  const regularHeight = useIsLarge() ? 140 : 60;
+  const swatchHeight = isCompact ? 34 : regularHeight;
   const ph = useAppSelector((state) => selectStepValue(state, 'ph'));
   const selectedIndex = Math.round((ph - FIRST_SWATCH_PH) * SWATCHES_PER_PH_UNIT);
 
@@ -23,7 +25,11 @@ export function PhComparator(): ReactElement {
         {phenolRedColors.map((backgroundColor, index) => (
           <View
             key={backgroundColor}
-            style={index === selectedIndex ? styles.selectedSlot : styles.slot}
+            style={
+              index === selectedIndex
+                ? [styles.selectedSlot, { height: swatchHeight * 1.6 }]
+                : { flex: 1, height: swatchHeight }
+            }
           >
             <View style={[styles.swatch, { backgroundColor }]} />
           </View>
@@ -46,10 +52,8 @@ export function PhComparator(): ReactElement {
 const styles = StyleSheet.create({
   comparator: { gap: spacing.sm },
   reversed: { flexDirection: 'column-reverse' },
-  slot: { flex: 1, height: 60 },
   selectedSlot: {
     width: 40,
-    height: 96,
     padding: 3,
     borderRadius: radii.medium,
     borderWidth: 2,

@@ -4,7 +4,7 @@ import { convertStepValue } from '../../chemistry/testSteps';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { formatReading, getShortReadingName } from '../../formatting/readings';
-import { lowercaseFirst, type Message } from '../../formatting/text';
+import { keepQuantitiesWhole, lowercaseFirst, type Message } from '../../formatting/text';
 import { useAppSelector } from '../../store/hooks';
 import type { WizardQuestion } from './useWizardFlow';
 import { selectStepValue } from './wizardState';
@@ -72,7 +72,7 @@ export function QuestionSheet({
   const { title, body, confirmLabel, rejectLabel } = formatQuestion(question, value, settings);
   return (
     <Sheet
-      title={title}
+      title={keepQuantitiesWhole(title)}
       body={body}
       onDismiss={onDismiss}
       actions={

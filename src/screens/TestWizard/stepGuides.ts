@@ -57,7 +57,7 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
         instructions: [
           `Keep the same *${settings.fcSampleMl} mL* sample.`,
           'Mix in 5 drops of *R-0003*.',
-          'If pink, count drops of *R-0871*.',
+          'If it turns pink again, count drops of *R-0871*.',
         ],
         endPoint: PINK_TO_CLEAR,
         tips: [
@@ -116,7 +116,7 @@ export function getStepGuide(step: TestStep, settings: Settings): StepGuide {
     case 'cyanuricAcid':
       return {
         instructions: [
-          'Fill the mixing bottle to *7 mL* with cooled water.',
+          'Fill the bottle to *7 mL* with cooled water.',
           'Add *R-0013* to *14 mL*, and mix for 30 seconds.',
           'Pour into the small tube until the black dot vanishes. Read the scale.',
         ],

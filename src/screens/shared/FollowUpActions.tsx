@@ -13,6 +13,7 @@ import {
   needsFullTest,
 } from '../../store/plan/doseQueue';
 import { selectRetestableId } from '../../store/plan/planSelectors';
+import { useIsMixing } from '../../store/plan/useIsMixing';
 import { usePlanLock } from '../../store/plan/usePlanLock';
 import { useTestLauncher } from './useTestLauncher';
 
@@ -45,8 +46,11 @@ export function FollowUpActions({ record, isPrimary, leadingButton }: Props): Re
   const isRetestable = useAppSelector(selectRetestableId) === record.id;
   const isWaitingForRequiredDose = usePlanLock(record) === null && hasPendingRequiredDose(record);
   const followUp = getFollowUpTest(record, isRetestable);
+  const isMixing = useIsMixing();
 
+  // Beside `leadingButton` it needs a row of its own, which is omitted until a test is due.
   const quickCheckButton = isRetestable &&
+    !(leadingButton && isMixing) &&
     hasStartedTreatment(record) &&
     record.doses.every(isSanitizerDose) && (
       <Button

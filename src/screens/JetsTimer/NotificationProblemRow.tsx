@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
@@ -25,21 +24,14 @@ const RESTRICTED_STATUS_TEXT = {
   },
 };
 
-/** Says whether the end of the timer will be notified, and explains a restriction once. */
-export function NotificationStatusLine(): ReactElement | null {
+/** Says why the end of the timer may not be notified, and explains a restriction once. */
+export function NotificationProblemRow(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { notifications } = useServices();
   const status = useAppSelector((state) => state.notificationStatus.timer);
   const hasSeenPrompt = useAppSelector((state) => state.preferences.hasSeenNotificationPrompt);
 
-  if (status === 'unknown') return null;
-  if (status === 'exact') {
-    return (
-      <AppText variant="caption" isCentered>
-        You can lock your phone. We'll tell you when it's time.
-      </AppText>
-    );
-  }
+  if (status === 'unknown' || status === 'exact') return null;
   if (status === 'failed') {
     return (
       <ListRow
