@@ -9,7 +9,7 @@ import type { HistoryRecord } from './schemas/records';
 import { decodeSessions, encodeSessions, type DoseReferences } from './sessionsFormat';
 import type { LoadProblem } from './types';
 
-const MAX_RECORD_COUNT = 50;
+const MAX_RECORD_COUNT = 200;
 
 /** The `sessions` key and the `doses` key that share one index. */
 export class Partition {

@@ -8,6 +8,9 @@ import type { HistoryRecord } from './schemas/records';
 import { compareNewestFirst } from './timestamps';
 import type { LoadProblem } from './types';
 
+/** Encoding more records can take a frame, so the screen renders first. */
+const MAX_IMMEDIATE_RECORD_COUNT = 50;
+
 type RecordById = Map<string, HistoryRecord>;
 
 /**
@@ -75,9 +78,8 @@ export class StoredHistory {
       ([first], [second]) => first.index - second.index,
     );
     await runAllInOrder(
-      writes.map(([partition, recordById], writeIndex) => async () => {
-        // A restore writes many partitions, and the screen must render between them.
-        if (writeIndex > 0) await yieldToEventLoop();
+      writes.map(([partition, recordById]) => async () => {
+        if (recordById.size > MAX_IMMEDIATE_RECORD_COUNT) await yieldToEventLoop();
         await partition.writeRecords(Array.from(recordById.values()));
         this.pendingWrites.delete(partition);
       }),

@@ -1,22 +1,14 @@
-import * as v from 'valibot';
-import { createFieldValidator, isObject } from './createFieldValidator';
 import { parseItem } from './envelope';
 import type { StoredItems } from './readItems';
 import { doseSchema, type Dose } from './schemas/dose';
+import { decodeTable, encodeTable, tableSchema } from './table';
 import type { LoadProblem } from './types';
 
 /** The content of a `doses` key. A record with no doses has no entry. */
 export type DosesByRecordId = Map<string, Dose[]>;
 
-const dosesKeySchema = v.array(v.unknown());
-const isDose = createFieldValidator(doseSchema.entries) as (input: unknown) => input is Dose;
-
-function isDoseGroup(input: unknown): input is { recordId: string; doses: unknown[] } {
-  return isObject(input) && typeof input.recordId === 'string' && Array.isArray(input.doses);
-}
-
 export function encodeDoses(dosesByRecordId: DosesByRecordId): unknown {
-  return Array.from(dosesByRecordId, ([recordId, doses]) => ({ recordId, doses }));
+  return encodeTable(Array.from(dosesByRecordId.values()).flat(), doseSchema.entries);
 }
 
 /** Returns the valid doses of `key`. */
@@ -24,16 +16,14 @@ export function decodeDoses(
   items: StoredItems,
   key: string,
 ): { dosesByRecordId: DosesByRecordId; problem: LoadProblem | null } {
-  const { data, problem } = parseItem(items, key, dosesKeySchema);
-  const groups = data ?? [];
-  const validGroups = groups.filter(isDoseGroup);
-  let isCorrupt = validGroups.length < groups.length;
+  const { data: table, problem } = parseItem(items, key, tableSchema);
+  const doses = (table ? decodeTable(table, doseSchema.entries) : []) as (Dose | null)[];
 
   const dosesByRecordId: DosesByRecordId = new Map();
-  for (const { recordId, doses } of validGroups) {
-    const validDoses = doses.filter(isDose);
-    isCorrupt ||= validDoses.length < doses.length;
-    dosesByRecordId.set(recordId, validDoses);
+  for (const dose of doses) {
+    if (dose) {
+      dosesByRecordId.set(dose.sessionId, (dosesByRecordId.get(dose.sessionId) ?? []).concat(dose));
+    }
   }
-  return { dosesByRecordId, problem: isCorrupt ? 'corrupt' : problem };
+  return { dosesByRecordId, problem: doses.includes(null) ? 'corrupt' : problem };
 }

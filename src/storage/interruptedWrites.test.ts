@@ -169,7 +169,7 @@ describe('adding records in bulk', () => {
     const { storage, data, saveChanges } = await openSeededRepository({
       records: [buildDosedTest('test')],
     });
-    const addedRecords = Array.from({ length: 110 }, (_, index) =>
+    const addedRecords = Array.from({ length: 410 }, (_, index) =>
       buildDosedTest(`added-${index}`, { createdAt: buildTimestamp(-1 - index) }),
     );
 
@@ -179,6 +179,6 @@ describe('adding records in bulk', () => {
       listRecordIds(stop)[0],
       stop.records.flatMap(({ doses }) => doses).length,
     ]);
-    expect(stops).toEqual([1, 1, 50, 50, 100, 100, 111].map((doseCount) => ['test', doseCount]));
+    expect(stops).toEqual([1, 1, 200, 200, 400, 400, 411].map((doseCount) => ['test', doseCount]));
   });
 });

@@ -1,18 +1,17 @@
 import * as v from 'valibot';
-import { createFieldValidator, isObject } from './createFieldValidator';
 import { parseItem } from './envelope';
-import { createLenientArraySchema } from './lenientArray';
 import type { StoredItems } from './readItems';
-import { countSchema } from './schemas/common';
 import { historyRecordSchema, type HistoryRecord } from './schemas/records';
-import { settingsSchema } from './schemas/settings';
+import { decodeTable, encodeTable, tableSchema } from './table';
 import type { LoadProblem } from './types';
 
+const doseReferencesSchema = v.object({
+  doseIds: v.array(v.string()),
+  hasMissingDoses: v.optional(v.boolean()),
+});
+
 /** What a stored record says about its doses, which are in the `doses` key. */
-export interface DoseReferences {
-  doseIds: string[];
-  hasMissingDoses?: boolean;
-}
+export type DoseReferences = v.InferOutput<typeof doseReferencesSchema>;
 
 export interface SessionEntry {
   /** Its `doses` are ignored when encoding and empty after decoding. */
@@ -20,53 +19,33 @@ export interface SessionEntry {
   references: DoseReferences;
 }
 
-const [testRecordSchema] = historyRecordSchema.options;
-
-const tablesSchema = v.object({
-  settingsSnapshot: createLenientArraySchema(settingsSchema),
-  targets: createLenientArraySchema(testRecordSchema.entries.targets),
+/** `types` has the type of each record in order, and `tables` has the records of each type. */
+const sessionsSchema = v.object({
+  types: v.array(v.string()),
+  tables: v.record(v.string(), tableSchema),
 });
-type Tables = v.InferOutput<typeof tablesSchema>;
 
-const sessionsSchema = v.object({ tables: tablesSchema, records: v.array(v.unknown()) });
+/** The `doses` column holds `DoseReferences`, which include `hasMissingDoses`. */
+const RECORD_FORMATS = historyRecordSchema.options.map(({ entries }) => {
+  const { hasMissingDoses, ...storedEntries }: v.ObjectEntries = entries;
+  return { type: entries.type.literal, entries: { ...storedEntries, doses: doseReferencesSchema } };
+});
 
-/** In a stored record, these fields refer to their values: by dose id, or by table index. */
-const REFERENCE_ENTRIES: v.ObjectEntries = {
-  doses: v.array(v.string()),
-  settingsSnapshot: countSchema,
-  targets: countSchema,
-};
+export function encodeSessions(sessionEntries: SessionEntry[]): unknown {
+  const rows = sessionEntries.map(({ record, references }) => ({ ...record, doses: references }));
+  const tables = RECORD_FORMATS.flatMap(({ type, entries }) => {
+    const typeRows = rows.filter((row) => row.type === type);
+    return typeRows.length > 0 ? [[type, encodeTable(typeRows, entries)]] : [];
+  });
+  return { types: rows.map(({ type }) => type), tables: Object.fromEntries(tables) };
+}
 
-const TABLE_FIELDS = ['settingsSnapshot', 'targets'] as const;
-
-const recordFormats = historyRecordSchema.options.map(({ entries }) => ({
-  type: entries.type.literal,
-  tableFields: TABLE_FIELDS.filter((name) => name in entries),
-  validateFields: createFieldValidator(
-    Object.fromEntries(
-      Object.entries(entries).map(([name, schema]) => [name, REFERENCE_ENTRIES[name] ?? schema]),
-    ),
-  ),
-}));
-
-/** Converts `input` to a record in place. Returns null when it is invalid. */
-function decodeEntry(input: unknown, tables: Tables): SessionEntry | null {
-  if (!isObject(input)) {
-    return null;
-  }
-  const format = recordFormats.find(({ type }) => type === input.type);
-  if (!format?.validateFields(input)) {
-    return null;
-  }
-  for (const name of format.tableFields) {
-    input[name] = tables[name][input[name] as number];
-    if (!input[name]) {
-      return null;
-    }
-  }
-  const references = { doseIds: input.doses, hasMissingDoses: input.hasMissingDoses };
-  input.doses = [];
-  return { record: input, references } as SessionEntry;
+/** Converts `row` to a record in place. */
+function createEntry(row: Record<string, unknown>): SessionEntry {
+  const references = row.doses as DoseReferences;
+  row.doses = [];
+  if (references.hasMissingDoses !== undefined) row.hasMissingDoses = references.hasMissingDoses;
+  return { record: row as HistoryRecord, references };
 }
 
 /** Returns the valid records of `key`. */
@@ -75,41 +54,20 @@ export function decodeSessions(
   key: string,
 ): { entries: SessionEntry[]; problem: LoadProblem | null } {
   const { data: sessions, problem } = parseItem(items, key, sessionsSchema);
-  if (!sessions) {
-    return { entries: [], problem };
+  if (!sessions) return { entries: [], problem };
+
+  const unreadRowsByType = new Map<string, ReturnType<typeof decodeTable>>();
+  for (const { type, entries } of RECORD_FORMATS) {
+    const table = sessions.tables[type];
+    if (table) unreadRowsByType.set(type, decodeTable(table, entries));
   }
-  const entries = sessions.records
-    .map((input) => decodeEntry(input, sessions.tables))
-    .filter((entry) => entry !== null);
-  return { entries, problem: entries.length < sessions.records.length ? 'corrupt' : null };
-}
+  const entries = sessions.types
+    .map((type) => unreadRowsByType.get(type)?.shift())
+    .filter((row) => row !== null && row !== undefined)
+    .map(createEntry);
 
-/** Returns a table of distinct values, and a function that adds a value and returns its index. */
-function createTable(): { values: unknown[]; addValue: (value: unknown) => number } {
-  const values: unknown[] = [];
-  const indexByJson = new Map<string, number>();
-  const addValue = (value: unknown): number => {
-    const json = JSON.stringify(value);
-    const index = indexByJson.get(json) ?? values.length;
-    indexByJson.set(json, index);
-    values[index] = value;
-    return index;
-  };
-  return { values, addValue };
-}
-
-export function encodeSessions(entries: SessionEntry[]): unknown {
-  const settingsTable = createTable();
-  const targetsTable = createTable();
-  // JSON.stringify omits the fields that are undefined.
-  const records = entries.map(({ record, references }) => ({
-    ...record,
-    settingsSnapshot:
-      'settingsSnapshot' in record ? settingsTable.addValue(record.settingsSnapshot) : undefined,
-    targets: 'targets' in record ? targetsTable.addValue(record.targets) : undefined,
-    doses: references.doseIds,
-    hasMissingDoses: references.hasMissingDoses,
-  }));
-  const tables = { settingsSnapshot: settingsTable.values, targets: targetsTable.values };
-  return { tables, records };
+  const isComplete =
+    entries.length === sessions.types.length &&
+    Array.from(unreadRowsByType.values()).every((rows) => rows.length === 0);
+  return { entries, problem: isComplete ? null : 'corrupt' };
 }

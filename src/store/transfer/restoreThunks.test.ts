@@ -137,7 +137,7 @@ it.each([
   ['on first launch', null],
   ['on a phone with a history', { records: [buildTest({ values: LOW_SANITIZER })] }],
 ])('completes a restore that stopped after any write %s', async (_name, data) => {
-  const records = buildDailyTests(120, { values: LOW_SANITIZER });
+  const records = buildDailyTests(420, { values: LOW_SANITIZER });
   const localRecords = data?.records ?? [];
   const text = buildBackupText({ records });
   const store = await openTestStore(data);
