@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium';
 
@@ -8,7 +9,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'dot',
   outputDir: `test-results/${PORT}`,
   use: {

@@ -63,6 +63,7 @@ export const TREATMENT_STATES: Record<string, StateOpener> = {
     'See dose plan',
   ),
   'plan-added-waiting': openPlan({ values: LOW_SANITIZER_HIGH_PH }, 'Start jets timer', 'Back'),
+  'plan-all-added': openPlan({ values: LOW_SANITIZER }, 'Start jets timer', 'Back'),
   'plan-change-amount': openPlan(
     { values: UNBALANCED },
     'Start jets timer',

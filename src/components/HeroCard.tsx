@@ -28,7 +28,10 @@ export function HeroCard({ illustration, title, body, color }: Props): ReactElem
         role="heading"
         variant={isCompact ? 'heading' : 'subtitle'}
         isCentered
-        style={[styles.title, title.length > MAX_SINGLE_LINE_TITLE_LENGTH && styles.wrappedTitle]}
+        style={[
+          styles.title,
+          title.length > MAX_SINGLE_LINE_TITLE_LENGTH && { maxWidth: isCompact ? 210 : 250 },
+        ]}
       >
         {title}
       </AppText>
@@ -42,6 +45,5 @@ export function HeroCard({ illustration, title, body, color }: Props): ReactElem
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   title: { marginTop: spacing.sm },
-  wrappedTitle: { maxWidth: 250 },
   body: { maxWidth: 286 },
 });

@@ -18,12 +18,12 @@ import { spacing } from '../../theme/layout';
 function formatAssumptions({ chemical }: Dose, record: PlanRecord): string {
   const settings = record.settingsSnapshot;
   const strength = formatStrength(chemical, settings);
-  const product = strength === null ? '' : ` and ${strength} strength`;
+  const product = strength === null ? '' : ` at ${strength} strength`;
   const readings =
     isAcid(chemical) && record.type === 'test'
-      ? `, at alkalinity ${record.taPpm} and pH ${formatFixed(record.ph, 1)}`
+      ? `, alkalinity ${record.taPpm} and pH ${formatFixed(record.ph, 1)}`
       : '';
-  return `For ${formatVolume(settings.volume, settings.volumeUnit)}${product}${readings}. The label comes first.`;
+  return `For ${formatVolume(settings.volume, settings.volumeUnit)}${product}${readings}. Follow the label.`;
 }
 
 /** The full amount, the expected reading, and what the staged amount assumes or omits. */

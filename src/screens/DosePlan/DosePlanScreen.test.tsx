@@ -72,7 +72,7 @@ describe('a card', () => {
     await openPlan(HIGH_ALKALINITY);
 
     expectTexts(
-      /400 gal and 31\.45% strength, at alkalinity 200 and pH 7\.8/,
+      /400 gal at 31\.45% strength, alkalinity 200 and pH 7\.8/,
       /air on/,
       /needs about \d+ rounds/,
     );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+import { MessageCard } from '../../components/MessageCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { formatRecordSummary } from '../../formatting/records';
@@ -72,6 +73,13 @@ function DosePlan({ record }: { record: PlanRecord }): ReactElement {
         />
       )}
       {hasPendingDose && <CycleGuide />}
+      {lock === null && !hasPendingStep && hasStartedTreatment(record) && (
+        <MessageCard
+          icon="bubbles"
+          title="That's all for this round"
+          body="Give the water 45 minutes to mix, then test it."
+        />
+      )}
     </Screen>
   );
 }

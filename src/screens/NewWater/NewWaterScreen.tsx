@@ -4,6 +4,7 @@ import { MessageCard } from '../../components/MessageCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { StepsCard } from '../../components/StepsCard';
+import { formatPercent } from '../../formatting/numbers';
 import { formatRecordKind, formatRecordSummary } from '../../formatting/records';
 import type { ScreenProps } from '../../routes/types';
 import { isFreshFill } from '../../storage/schemas/records';
@@ -21,7 +22,7 @@ export function NewWaterScreen({
   route,
 }: ScreenProps<'NewWater'>): ReactElement | null {
   const record = useAppSelector((state) => selectPlanRecord(state, route.params.recordId));
-  if (!record) return null;
+  if (record?.type !== 'water_change') return null;
 
   const isFresh = isFreshFill(record);
   const steps = [
@@ -48,7 +49,7 @@ export function NewWaterScreen({
       <MessageCard
         icon="waves"
         title={isFresh ? 'A fresh start' : formatRecordSummary(record)}
-        body={`Age, bathers, cyanuric acid and borates are ${isFresh ? 'back to zero' : 'down by the same share'}.`}
+        body={`Age, bathers, cyanuric acid and borates are ${isFresh ? 'back to zero' : `down by ${formatPercent(record.replacedFraction)}`}.`}
       />
       <StepsCard steps={steps} />
     </Screen>

@@ -6,7 +6,6 @@ import { CheckRow } from '../../components/CheckRow';
 import { Field } from '../../components/Field';
 import { FigureCard } from '../../components/Figure';
 import { ListRow } from '../../components/ListRow';
-import { MessageCard } from '../../components/MessageCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Stepper } from '../../components/Stepper';
@@ -116,11 +115,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
           label={formatReminderDay(nextReminder.timestampMs, nowMs)}
         />
       ) : (
-        <MessageCard
-          icon="bell"
-          title="Nothing scheduled"
-          body="Your next reminder will show here."
-        />
+        <FigureCard caption="Coming up" value="0" label="reminders" />
       )}
     </Screen>
   );
