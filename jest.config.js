@@ -9,6 +9,8 @@ const UNTRANSPILED_PACKAGES = [
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/benchmarks', '<rootDir>/dev'],
+  // A global lookup is slow inside Jest's sandbox, and the chemistry makes millions of this one.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };
 
@@ -19,7 +21,6 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-    resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
     testMatch: ['**/*.test.tsx'],
   };

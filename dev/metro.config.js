@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 const { mergeConfig } = require('@react-native/metro-config');
 const baseConfig = require('../metro.config');
@@ -43,6 +44,8 @@ function reportEvent(event) {
 }
 
 module.exports = mergeConfig(baseConfig, {
+  // The default leaves one core idle, which doubles the first build on two cores.
+  maxWorkers: os.availableParallelism(),
   resolver: { platforms: ['web'], resolveRequest },
   server: { enhanceMiddleware: addStaticFiles },
   reporter: { update: reportEvent },

@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
 import { screen } from '@testing-library/react-native';
 import { buildDraft, buildSettings, buildTest, buildTimestamp, MINUTE_MS } from '../builders';
 import { createFakeClock } from '../fakes/fakeClock';
@@ -19,10 +18,7 @@ import {
   stepValue,
 } from '../renderApp';
 
-// The other screen tests stub these libraries for speed. The acceptance checks run the real ones.
-jest.unmock('react-native-reanimated');
-jest.unmock('react-native-gesture-handler');
-jest.unmock('react-native-gesture-handler/ReanimatedSwipeable');
+// The other screen tests stub this library for speed. Only here does its native prop parsing run.
 jest.unmock('react-native-svg');
 
 // The Vault's list and tabs set timeouts, which would otherwise fire outside `act`.
