@@ -53,20 +53,21 @@ function appendSecondHalf(dose: PlannedDose): PlannedDose[] {
   return isDosePending(dose) ? [dose, { ...dose, isSecondHalf: true }] : [dose];
 }
 
-/** Returns the amount of a second half that keeps both halves within the full amount. */
-export function stageSecondHalf(
-  { chemical, fullAmountBase, limit }: PlannedDose,
+/** Returns the second half `dose` with an amount that keeps both halves within the full amount. */
+export function stageSecondHalf<Half extends PlannedDose>(
+  dose: Half,
   firstAmountBase: number,
-): Pick<PlannedDose, 'stagedAmountBase' | 'displayUnits'> {
+): Half {
+  const { chemical, fullAmountBase, limit } = dose;
   const stagedAmountBase = clampToRange(fullAmountBase - firstAmountBase, {
     min: 0,
     max: fullAmountBase * STAGED_FRACTION,
   });
+  if (stagedAmountBase === dose.stagedAmountBase) return dose;
+
   const maxAmountBase = limit ? stagedAmountBase : Infinity;
-  return {
-    stagedAmountBase,
-    displayUnits: convertToDisplayUnits(chemical, stagedAmountBase, maxAmountBase),
-  };
+  const displayUnits = convertToDisplayUnits(chemical, stagedAmountBase, maxAmountBase);
+  return { ...dose, stagedAmountBase, displayUnits };
 }
 
 /** Replaces the sanitizer that `load` consumed, behind the pH gate at `lastPh`. */

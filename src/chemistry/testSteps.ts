@@ -16,6 +16,9 @@ export const TEST_STEPS = [
 ] as const;
 export type TestStep = (typeof TEST_STEPS)[number];
 
+/** The steps whose ppm per drop depends on `fcSampleMl`. */
+export const SAMPLE_SIZE_STEPS: TestStep[] = ['sanitizer', 'combinedChlorine'];
+
 export type TestType = 'test' | 'quick_check';
 
 /** Values as entered: drop counts for titrations, and degrees in the configured unit. */

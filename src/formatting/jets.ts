@@ -24,8 +24,19 @@ export function formatAerationDuration(plan: DosePlan): string {
   return hasStalled(plan, 'weak_aeration') ? 'several hours' : '45 minutes';
 }
 
-/** What to do once the timer of `plan` has ended. A locked plan has no next dose. */
-export function formatNextAction({ doses }: DosePlan, isLocked: boolean = false): string {
+interface TimerEndState {
+  /** A locked plan has no next dose. */
+  isLocked?: boolean;
+  /** A dose that was logged after the timer started is still mixing. */
+  isMixing?: boolean;
+}
+
+/** What to do once the timer of `plan` has ended. */
+export function formatNextAction(
+  { doses }: DosePlan,
+  { isLocked, isMixing }: TimerEndState = {},
+): string {
+  if (isMixing) return 'Let your last addition mix first';
   const nextDose = isLocked ? undefined : doses.find(isDosePending);
   const isBromideReserve = doses.some(({ parameter }) => parameter === 'NaBr');
   if (!nextDose) return `Time to ${isBromideReserve ? 'test' : 're-test'} your water`;

@@ -42,6 +42,15 @@ describe('the timer notification', () => {
     expect(await getNotificationBody(store)).toBe('Time to re-test your water.');
   });
 
+  it('says to wait for an addition that is still mixing when the timer ends', async () => {
+    const store = await startTimer();
+    store.clock.advanceTime(40 * MINUTE_MS);
+
+    store.dispatch(recordAddition('baking_soda', 20));
+
+    expect(await getNotificationBody(store)).toBe('Let your last addition mix first.');
+  });
+
   it('names the next dose again after its skip is undone', async () => {
     const store = await startTimer();
     store.dispatch(skipDose(store.getDose('muriatic_acid')));

@@ -108,6 +108,15 @@ describe('after a soak', () => {
     expectTexts('3 of 133 bathers');
   });
 
+  it('asks for a quick check first after a dosed soak is deleted', async () => {
+    await openCare([applyAllDoses(buildSoak()), buildTest({ createdAt: YESTERDAY })]);
+    await pressButtons('Back', 'Vault', /Soak/, 'Delete', 'Delete soak', 'Back');
+
+    await pressButtons('Care', /^After a soak/);
+
+    expectTexts('Do a quick check first');
+  });
+
   it('makes Home ask for a test before the next soak', async () => {
     await openSoak();
 

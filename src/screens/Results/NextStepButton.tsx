@@ -2,19 +2,13 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { useRootNavigation } from '../../routes/navigation';
-import { useCurrentMinuteMs } from '../../services/clockHooks';
 import type { MeasurementRecord } from '../../storage/schemas/records';
-import { findSoakDoseBlocker } from '../../store/care/soakDoseBlocker';
-import { useAppSelector } from '../../store/hooks';
-import { selectWaterState } from '../../store/water/waterState';
+import { useSoakDoseBlocker } from '../../store/care/useSoakDoseBlocker';
 
 export function NextStepButton({ record }: { record: MeasurementRecord }): ReactElement {
   const navigation = useRootNavigation();
-  const nowMs = useCurrentMinuteMs();
   const isForSoak = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Soak'));
-  const canResumeSoak = useAppSelector(
-    (state) => isForSoak && findSoakDoseBlocker(selectWaterState(state), nowMs) === null,
-  );
+  const canResumeSoak = useSoakDoseBlocker() === null && isForSoak;
 
   // The dose of the quick check and that of the soak would replace the same sanitizer.
   if (canResumeSoak) return <Button label="Log your soak" onPress={navigation.goBack} />;

@@ -11,9 +11,9 @@ import { Stepper } from '../../components/Stepper';
 import { formatNumber } from '../../formatting/numbers';
 import { openAboveHome } from '../../routes/navigation';
 import type { ScreenProps } from '../../routes/types';
-import { useCurrentMinuteMs } from '../../services/clockHooks';
 import { recordSoak } from '../../store/care/careThunks';
-import { findSoakDoseBlocker, type SoakDoseBlocker } from '../../store/care/soakDoseBlocker';
+import type { SoakDoseBlocker } from '../../store/care/soakDoseBlocker';
+import { useSoakDoseBlocker } from '../../store/care/useSoakDoseBlocker';
 import { selectRecord } from '../../store/history/historySelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
@@ -27,7 +27,7 @@ const BLOCKER_MESSAGES: Record<SoakDoseBlocker, string> = {
   sanitizer_too_high:
     'Your last sanitizer reading was over 10 ppm, so the water may not need any more.',
   sanitizer_added: 'What you added since your last reading may have taken sanitizer over 10 ppm.',
-  recent_soak_dose: 'You dosed for a soak in the last 2 hours, so the water may not need any more.',
+  recent_soak_dose: 'You added sanitizer in the last 2 hours, so the water may not need any more.',
 };
 
 export function SoakScreen({ navigation, route }: ScreenProps<'Soak'>): ReactElement {
@@ -35,8 +35,8 @@ export function SoakScreen({ navigation, route }: ScreenProps<'Soak'>): ReactEle
   const isCompact = useIsCompact();
   const { launchTest, launchSheet } = useTestLauncher();
   const settings = useAppSelector(selectSettings);
-  const water = useAppSelector(selectWaterState);
-  const blocker = findSoakDoseBlocker(water, useCurrentMinuteMs());
+  const { lastPh } = useAppSelector(selectWaterState);
+  const blocker = useSoakDoseBlocker();
   const editedRecord = useAppSelector((state) =>
     selectRecord(state, route.params?.recordId ?? null),
   );
@@ -47,7 +47,6 @@ export function SoakScreen({ navigation, route }: ScreenProps<'Soak'>): ReactEle
   });
   const header = <ScreenHeader title="After a soak" onBack={navigation.goBack} />;
 
-  const { lastPh } = water;
   if (blocker || !lastPh) {
     return (
       <Screen

@@ -1,4 +1,13 @@
-import { buildSettings, buildTest, buildTimestamp, DAY_MS, HOUR_MS } from '../../../test/builders';
+import {
+  buildQuickCheck,
+  buildSettings,
+  buildSoak,
+  buildTest,
+  buildTimestamp,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../../test/builders';
 import { openTestStore } from '../../../test/openTestStore';
 import { recordAddition, recordSoak, recordWaterChange } from './careThunks';
 
@@ -94,4 +103,17 @@ describe('recordWaterChange', () => {
 
     expect(store.getState().settings.dichlorPhase).toBe('liquid');
   });
+});
+
+it('dates an edited soak now, so that no later record locks its plan', async () => {
+  const soak = buildSoak({ id: 'soak' });
+  const store = await openTestStore({ records: [buildQuickCheck(), soak] });
+  store.clock.advanceTime(MINUTE_MS);
+
+  store.dispatch(recordSoak({ batherCount: 3, durationMinutes: 30 }, 7.5, soak));
+
+  expect(store.getState().records).toMatchObject([
+    { id: 'soak', batherCount: 3 },
+    { type: 'quick_check' },
+  ]);
 });

@@ -55,7 +55,8 @@ export function recordSoak(
   editedSoak?: SoakRecord,
 ): AppThunk<string> {
   return (dispatch, getState, { clock }) => {
-    const identity = editedSoak ?? createIdentity(getState(), clock.getNowMs());
+    const newIdentity = createIdentity(getState(), clock.getNowMs());
+    const identity = { ...newIdentity, id: editedSoak?.id ?? newIdentity.id };
     const fields = createPlanFields(identity, planSoak(load, lastPh, identity.settingsSnapshot));
     dispatch(updateRecord({ type: 'soak', ...fields, ...load, note: editedSoak?.note ?? '' }));
     return identity.id;

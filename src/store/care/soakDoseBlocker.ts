@@ -1,5 +1,7 @@
 import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
+import { isSanitizerDose } from '../../chemistry/dose';
 import { MAX_SANITIZER_FOR_PH_TEST_PPM } from '../../chemistry/gates';
+import type { Dose } from '../../storage/schemas/dose';
 import { parseTimestamp } from '../../storage/timestamps';
 import type { WaterState } from '../water/waterState';
 
@@ -9,8 +11,15 @@ export type SoakDoseBlocker =
 /** Within this time of its dose, a second soak is more likely the same one entered twice. */
 const MIN_SOAK_DOSE_INTERVAL_MS = 2 * millisecondsInHour;
 
-/** Returns why a dose after a soak needs a quick check first, or null if it does not. */
-export function findSoakDoseBlocker(water: WaterState, nowMs: number): SoakDoseBlocker | null {
+/**
+ * Returns why a dose after a soak needs a quick check first, or null if it does not. `deletedDose`
+ * is in the water although `water` omits it.
+ */
+export function findSoakDoseBlocker(
+  water: WaterState,
+  nowMs: number,
+  deletedDose?: Dose,
+): SoakDoseBlocker | null {
   if (
     water.lastPh === null ||
     nowMs - parseTimestamp(water.lastPh.createdAt) > millisecondsInWeek
@@ -23,8 +32,12 @@ export function findSoakDoseBlocker(water: WaterState, nowMs: number): SoakDoseB
     return 'sanitizer_added';
   }
 
+  const isDeletedDoseUnmeasured =
+    deletedDose &&
+    isSanitizerDose(deletedDose) &&
+    (deletedDose.appliedAt ?? '') > water.lastPh.createdAt;
+  const dosedAt = isDeletedDoseUnmeasured ? deletedDose.appliedAt : water.soakDosedAt;
   const hasRecentDose =
-    water.soakDosedAt !== null &&
-    nowMs - parseTimestamp(water.soakDosedAt) < MIN_SOAK_DOSE_INTERVAL_MS;
+    dosedAt !== null && nowMs - parseTimestamp(dosedAt) < MIN_SOAK_DOSE_INTERVAL_MS;
   return hasRecentDose ? 'recent_soak_dose' : null;
 }

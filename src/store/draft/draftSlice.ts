@@ -3,6 +3,7 @@ import type { Settings } from '../../chemistry/settings';
 import {
   getStepLimits,
   isDropCountStep,
+  SAMPLE_SIZE_STEPS,
   snapStepValue,
   type TestStep,
 } from '../../chemistry/testSteps';
@@ -62,7 +63,7 @@ const draftSlice = createSlice({
       const sizeRatio = action.payload / draft.settingsSnapshot.fcSampleMl;
       draft.settingsSnapshot.fcSampleMl = action.payload;
       // A prefilled count is rescaled, so that it still stands for the previous reading.
-      for (const step of ['sanitizer', 'combinedChlorine'] as const) {
+      for (const step of SAMPLE_SIZE_STEPS) {
         if (!draft.confirmedSteps.includes(step)) {
           draft.values[step] = snapStepValue(
             step,

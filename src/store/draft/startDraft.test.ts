@@ -1,9 +1,10 @@
 import { buildSettings, buildTest, buildWaterChange } from '../../../test/builders';
 import { openTestStore } from '../../../test/openTestStore';
 import { UNBALANCED } from '../../../test/scenarios';
+import { recordWaterChange } from '../care/careThunks';
 import { deleteRecord } from '../history/historyThunks';
 import { sampleSizeChanged } from './draftSlice';
-import { startTest } from './startDraft';
+import { restartTest, startTest } from './startDraft';
 
 async function startDraft(data, parentId = null) {
   const store = await openTestStore(data);
@@ -80,6 +81,15 @@ describe('a re-test', () => {
       parentSessionId: 'parent',
       values: { sanitizer: 2, alkalinity: 4, ph: 7.2, calcium: 20 },
     });
+  });
+
+  it('restarts as a new test after a water change', async () => {
+    const { dispatch, getDraft } = await startDraft({ records }, 'parent');
+    dispatch(recordWaterChange(1, 0));
+
+    dispatch(restartTest());
+
+    expect(getDraft()).toMatchObject({ parentSessionId: null, values: { alkalinity: 0 } });
   });
 
   it('does not reuse chlorine drops as bromine', async () => {

@@ -1,6 +1,7 @@
 import {
   isDropCountStep,
   READING_FIELDS,
+  SAMPLE_SIZE_STEPS,
   TEST_STEPS,
   type TestStep,
   type TestType,
@@ -9,6 +10,7 @@ import type { MeasurementRecord, TestRecord } from '../../storage/schemas/record
 import { createTimestamp } from '../../storage/timestamps';
 import { createId } from '../history/createRecord';
 import { selectLatestTest, selectTest } from '../history/historySelectors';
+import { selectRetestableId } from '../plan/planSelectors';
 import { selectSettings } from '../settingsSlice';
 import { clearJetsTimer } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
@@ -49,7 +51,9 @@ export function startTest(type: TestType, parentId: string | null = null): AppTh
 export function restartTest(): AppThunk {
   return (dispatch, getState) => {
     const { draft } = getState();
-    if (draft) dispatch(startTest(draft.type, draft.parentSessionId));
+    if (!draft) return;
+    const isRetestable = draft.parentSessionId === selectRetestableId(getState());
+    dispatch(startTest(draft.type, isRetestable ? draft.parentSessionId : null));
   };
 }
 
@@ -62,7 +66,13 @@ function isStepConfirmed(
   if (step === 'ph') return record.isPhConfirmed;
   if (record.type !== 'test') return true;
   if (step === 'cyanuricAcid') return record.isCyaConfirmed;
-  return !parent || record[READING_FIELDS[step]] !== parent[READING_FIELDS[step]];
+  if (!parent) return true;
+
+  // A change of sample size rescales a prefilled count, so its reading may differ though untouched.
+  const mayBeRescaled =
+    SAMPLE_SIZE_STEPS.includes(step) &&
+    record.settingsSnapshot.fcSampleMl !== parent.settingsSnapshot.fcSampleMl;
+  return !mayBeRescaled && record[READING_FIELDS[step]] !== parent[READING_FIELDS[step]];
 }
 
 /**

@@ -11,7 +11,8 @@ import {
 import { openTestStore } from '../../../test/openTestStore';
 import { HIGH_ALKALINITY, LOW_SANITIZER } from '../../../test/scenarios';
 import { recordAddition } from '../care/careThunks';
-import { stepConfirmed } from './draftSlice';
+import { sampleSizeChanged, stepConfirmed } from './draftSlice';
+import { startTest } from './startDraft';
 import { submitDraft } from './submitDraft';
 
 /** Opens a store one hour after the test `parent`, with every dose applied. */
@@ -159,6 +160,21 @@ describe('a prefilled value in a corrected re-test', () => {
     store.submitTest({ ph: 6.9 }, 'parent');
 
     expect(store.correctReading('ph', 7.4)).toEqual({ kind: 'repeated_dose', step });
+  });
+
+  it('needs confirmation of sanitizer after a change of sample size rescaled it', async () => {
+    const parent = buildTest({
+      id: 'parent',
+      values: { sanitizer: 7 },
+      settings: { fcSampleMl: 25 },
+    });
+    const store = await openTestStore({ records: [applyAllDoses(parent)] });
+    store.dispatch(startTest('test', 'parent'));
+    store.dispatch(sampleSizeChanged(10));
+    store.enterValues({ ph: 6.8 });
+    store.dispatch(submitDraft());
+
+    expect(store.correctReading('ph', 7.5)).toEqual({ kind: 'repeated_dose', step: 'sanitizer' });
   });
 
   it('is accepted when no dose has changed it', async () => {

@@ -104,6 +104,17 @@ describe('undoDose', () => {
     expect(store.getState().timer.endsAt).toBe(buildTimestamp(45 * MINUTE_MS));
   });
 
+  it('fits a reverted second half to a corrected first half', async () => {
+    const store = await openAfterFirstHalf();
+    const [firstHalf, secondHalf] = store.getNewestRecord().doses;
+    store.dispatch(applyDose(secondHalf));
+    store.dispatch(correctDoseAmount(firstHalf, 60));
+
+    store.dispatch(undoDose(store.getNewestRecord().doses[1]));
+
+    expect(store.getNewestRecord().doses[1].displayUnits.mL).toBe(18);
+  });
+
   it('leaves another dose skipped', async () => {
     const store = await openPlan();
     store.dispatch(skipDose(store.getDose('liquid_chlorine')));

@@ -1,6 +1,6 @@
 import { stageSecondHalf } from '../../chemistry/carePlans';
 import { isDosePending } from '../../chemistry/dose';
-import { isDoseApplied } from '../../storage/appliedAmount';
+import { getAppliedAmountBase, isDoseApplied } from '../../storage/appliedAmount';
 import { hasExpired } from '../../storage/expiry';
 import type { Dose } from '../../storage/schemas/dose';
 import { isMeasurementRecord } from '../../storage/schemas/records';
@@ -12,10 +12,18 @@ import { rewindJetsTimer, startJetsTimer } from '../timer/timerThunks';
 import type { AppThunk } from '../types';
 import { isUnresolvedDose } from './doseQueue';
 
+/** Returns `dose` with its amount fitted to the first half in `doses`, if it is a second half. */
+function restageSecondHalf(dose: Dose, index: number, doses: Dose[]): Dose {
+  const firstHalf = dose.isSecondHalf && !isDoseApplied(dose) ? doses[index - 1] : undefined;
+  return firstHalf ? stageSecondHalf(dose, getAppliedAmountBase(firstHalf)) : dose;
+}
+
 function updateDoses(recordId: string, updateOneDose: (dose: Dose) => Dose): AppThunk {
   return (dispatch, getState) => {
     const record = selectPlanRecord(getState(), recordId);
-    if (record) dispatch(updateRecord({ ...record, doses: record.doses.map(updateOneDose) }));
+    if (!record) return;
+    const doses = record.doses.map(updateOneDose).map(restageSecondHalf);
+    dispatch(updateRecord({ ...record, doses }));
   };
 }
 
@@ -44,12 +52,6 @@ export function skipDose(target: Dose): AppThunk {
   );
 }
 
-function revertDose(dose: Dose, target: Dose): Dose {
-  if (!isSameOrDependent(dose, target)) return dose;
-  const amounts = dose.id === target.id ? {} : stageSecondHalf(dose, target.stagedAmountBase);
-  return { ...dose, ...amounts, status: 'recommended', appliedAt: null, correctedAmountBase: null };
-}
-
 /**
  * Reverts an applied or skipped dose. It is then planned again, because the readings may have been
  * corrected since it was applied.
@@ -59,7 +61,13 @@ export function undoDose(target: Dose): AppThunk {
     const record = selectPlanRecord(getState(), target.sessionId);
     if (!record) return;
 
-    const doses = record.doses.map((dose) => revertDose(dose, target));
+    const doses = record.doses
+      .map((dose): Dose =>
+        isSameOrDependent(dose, target)
+          ? { ...dose, status: 'recommended', appliedAt: null, correctedAmountBase: null }
+          : dose,
+      )
+      .map(restageSecondHalf);
     const reverted = { ...record, doses };
     dispatch(updateRecord(isMeasurementRecord(reverted) ? recalculateDoses(reverted) : reverted));
 
@@ -71,14 +79,8 @@ export function setDoseUnavailable(dose: Dose, isUnavailable: boolean): AppThunk
   return updateDose(dose, { isUnavailable });
 }
 
-/** Records the amount really applied. A second half that has not been applied allows for it. */
-export function correctDoseAmount(target: Dose, correctedAmountBase: number): AppThunk {
-  return updateDoses(target.sessionId, (dose) => {
-    if (dose.id === target.id) return { ...dose, correctedAmountBase };
-    return isSameOrDependent(dose, target)
-      ? { ...dose, ...stageSecondHalf(dose, correctedAmountBase) }
-      : dose;
-  });
+export function correctDoseAmount(dose: Dose, correctedAmountBase: number): AppThunk {
+  return updateDose(dose, { correctedAmountBase });
 }
 
 export function startAeration(recordId: string): AppThunk {

@@ -6,6 +6,5 @@ import { usePlanLock } from './usePlanLock';
 /** Returns what to do once the timer of `record` has ended. */
 export function useNextAction(record: PlanRecord): string {
   const isLocked = usePlanLock(record) !== null;
-  // A dose that was logged after the timer started is still mixing when the timer ends.
-  return useIsMixing() ? 'Let your last addition mix first' : formatNextAction(record, isLocked);
+  return formatNextAction(record, { isLocked, isMixing: useIsMixing() });
 }

@@ -5,7 +5,9 @@ import { createTimestamp, parseTimestamp } from '../../storage/timestamps';
 import { selectPlanRecord } from '../history/historySelectors';
 import { updateRecord } from '../history/updateRecord';
 import { saveState } from '../persistence';
+import { isDoseMixing } from '../plan/doseQueue';
 import { hasPlanExpired, selectPlanLock } from '../plan/planLock';
+import { selectLastAppliedDose } from '../plan/planSelectors';
 import type { AppThunk, RootState } from '../types';
 import { timerNotificationSynced, type NotificationOutcome } from '../notificationStatusSlice';
 import { timerCleared, timerSet } from './timerSlice';
@@ -79,8 +81,11 @@ async function scheduleIfPermitted(
 export function selectTimerNextAction(state: RootState): string | null {
   const record = selectPlanRecord(state, state.timer?.sessionId ?? null);
   if (!state.timer || !record) return null;
-  const isExpired = hasPlanExpired(record, parseTimestamp(state.timer.endsAt));
-  return formatNextAction(record, selectPlanLock(state, record, isExpired) !== null);
+  const endsAtMs = parseTimestamp(state.timer.endsAt);
+  return formatNextAction(record, {
+    isLocked: selectPlanLock(state, record, hasPlanExpired(record, endsAtMs)) !== null,
+    isMixing: isDoseMixing(selectLastAppliedDose(state), endsAtMs),
+  });
 }
 
 /** Makes the system notification match the timer. It is idempotent, and never rejects. */
