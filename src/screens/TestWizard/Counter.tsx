@@ -33,9 +33,9 @@ export function Counter({ wizard }: { wizard: WizardState }): ReactElement {
   const valueLabel = `${valueText} ${unit}`.trim();
   useAnnouncement(valueLabel);
 
-  // A three-digit drop count shares its row with a wide ppm figure.
+  // A three-digit value shares its row with the target, which temperature lacks.
   const variants = isCompact ? (['score', 'figure'] as const) : (['counter', 'score'] as const);
-  const valueVariant = variants[isDropCount && value >= 100 ? 1 : 0];
+  const valueVariant = variants[step !== 'temperature' && value >= 100 ? 1 : 0];
 
   return (
     <Row gap="sm" style={isCompact ? styles.compactReadout : styles.readout}>

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatShortDateTime } from '../../formatting/dates';
 import { BAND_LABELS, formatLsi } from '../../formatting/readings';
 import { formatRecordKind, formatRecordSummary } from '../../formatting/records';
-import { capitalizeFirst, joinParts } from '../../formatting/text';
+import { capitalizeFirst, joinParts, keepQuantitiesWhole } from '../../formatting/text';
 import { useRootNavigation } from '../../routes/navigation';
 import { useCurrentMinuteMs } from '../../services/clockHooks';
 import type { HistoryRecord } from '../../storage/schemas/records';
@@ -77,7 +77,7 @@ export function RecordRow({ record, onDelete }: Props): ReactElement {
       </View>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{dateText}</AppText>
-        <AppText variant="caption">{summary}</AppText>
+        <AppText variant="caption">{keepQuantitiesWhole(summary)}</AppText>
       </View>
       {!isCompact && <Icon name="forward" color="textSecondary" size={20} />}
     </Touchable>
