@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { HistoryRecord } from '../../storage/schemas/records';
 import { selectRecords } from '../../store/history/historySelectors';
@@ -9,7 +9,8 @@ import { EmptyHistory } from './EmptyHistory';
 import { HistoryItem } from './HistoryItem';
 
 export function HistoryScreen(): ReactElement {
-  const records = useAppSelector(selectRecords);
+  // A deletion mounts another row off screen, which must not delay closing the sheet or going back.
+  const records = useDeferredValue(useAppSelector(selectRecords));
   const [recordToDelete, setRecordToDelete] = useState<HistoryRecord | null>(null);
 
   return (
