@@ -47,6 +47,8 @@ module.exports = mergeConfig(baseConfig, {
   // The default leaves one core idle, which doubles the first build on two cores.
   maxWorkers: os.availableParallelism(),
   resolver: { platforms: ['web'], resolveRequest },
+  // Compression takes a third of the first production build, and saves 5% of its size.
+  transformer: { minifierConfig: { ...baseConfig.transformer.minifierConfig, compress: false } },
   server: { enhanceMiddleware: addStaticFiles },
   reporter: { update: reportEvent },
 });
