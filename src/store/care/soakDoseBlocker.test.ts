@@ -6,6 +6,7 @@ import {
   buildTimestamp,
   buildWaterChange,
   DAY_MS,
+  HOUR_MS,
   MINUTE_MS,
   NOW_MS,
 } from '../../../test/builders';
@@ -55,6 +56,16 @@ describe('findSoakDoseBlocker', () => {
       expect(findSoakDoseBlocker(water, NOW_MS + elapsedMinutes * MINUTE_MS)).toBe(expectedBlocker);
     },
   );
+
+  it('blocks the dose after that of another soak, although an older dose was deleted', () => {
+    const water = deriveWaterState([
+      applyAllDoses(buildSoak()),
+      buildTest({ createdAt: buildTimestamp(-DAY_MS) }),
+    ]);
+    const [deletedDose] = applyAllDoses(buildSoak(), buildTimestamp(-6 * HOUR_MS)).doses;
+
+    expect(findSoakDoseBlocker(water, NOW_MS, deletedDose)).toBe('recent_soak_dose');
+  });
 
   it('allows the dose once a quick check follows that of another soak', () => {
     const water = deriveWaterState([buildQuickCheck(), applyAllDoses(buildSoak())]);

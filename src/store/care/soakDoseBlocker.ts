@@ -36,8 +36,13 @@ export function findSoakDoseBlocker(
     deletedDose &&
     isSanitizerDose(deletedDose) &&
     (deletedDose.appliedAt ?? '') > water.lastPh.createdAt;
-  const dosedAt = isDeletedDoseUnmeasured ? deletedDose.appliedAt : water.soakDosedAt;
-  const hasRecentDose =
-    dosedAt !== null && nowMs - parseTimestamp(dosedAt) < MIN_SOAK_DOSE_INTERVAL_MS;
+  const doseTimestamps = [
+    water.soakDosedAt,
+    isDeletedDoseUnmeasured ? deletedDose.appliedAt : null,
+  ];
+  const hasRecentDose = doseTimestamps.some(
+    (timestamp) =>
+      timestamp !== null && nowMs - parseTimestamp(timestamp) < MIN_SOAK_DOSE_INTERVAL_MS,
+  );
   return hasRecentDose ? 'recent_soak_dose' : null;
 }
